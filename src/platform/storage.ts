@@ -1,0 +1,6 @@
+/** Compatible with redux-persist. A failed read rejects: null always means that `key` is absent. */
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
