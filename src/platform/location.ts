@@ -1,4 +1,5 @@
-import type { Coordinates, PermissionStatus, Unsubscribe } from './types';
+import type { Coordinates } from '../services/rules/geometry';
+import type { PermissionStatus, Unsubscribe } from './types';
 
 export interface Position extends Coordinates {
   accuracyMeters: number;

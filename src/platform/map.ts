@@ -1,14 +1,7 @@
 import type { ReactElement, Ref } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import type { BoundaryGeometry } from '../api/schema';
-import type { Coordinates } from './types';
-
-export interface MapBounds {
-  north: number;
-  south: number;
-  east: number;
-  west: number;
-}
+import type { Bounds, Coordinates } from '../services/rules/geometry';
 
 export interface MapPadding {
   top: number;
@@ -50,7 +43,7 @@ export interface MapColors {
 }
 
 export interface MapViewHandle {
-  fitBounds(bounds: MapBounds): void;
+  fitBounds(bounds: Bounds): void;
   /** Keeps the zoom level. */
   centerOn(coordinates: Coordinates): void;
 }
@@ -58,7 +51,7 @@ export interface MapViewHandle {
 export interface MapViewProps {
   ref?: Ref<MapViewHandle>;
   /** The camera fits these on mount and when their values change. */
-  bounds: MapBounds;
+  bounds: Bounds;
   /** The space that overlays cover, in points. The camera and the Google logo stay clear of it. */
   padding?: MapPadding;
   boundary?: BoundaryGeometry | null;

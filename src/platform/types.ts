@@ -1,10 +1,5 @@
 export type Unsubscribe = () => void;
 
-export interface Coordinates {
-  lat: number;
-  lng: number;
-}
-
 /**
  * `denied` can be requested, and includes "never requested". `blocked` changes only in the system
  * settings. Android reports `blocked` only as the result of a request.
