@@ -1,0 +1,1 @@
+//! Warnings, events, shelters, devices and notifications.

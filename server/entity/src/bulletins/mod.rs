@@ -1,0 +1,1 @@
+//! Imported Météo-France bulletins.

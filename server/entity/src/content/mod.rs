@@ -1,0 +1,1 @@
+//! Themes, articles, risks, files, info items and contacts.

@@ -1,0 +1,14 @@
+//! Device registrations.
+
+use utoipa_axum::router::OpenApiRouter;
+
+use crate::jobs::Job;
+use crate::state::AppState;
+
+pub fn routes() -> OpenApiRouter<AppState> {
+    OpenApiRouter::new()
+}
+
+pub fn jobs() -> Vec<Job> {
+    Vec::new()
+}

@@ -1,0 +1,47 @@
+use std::ops::Deref;
+use std::sync::Arc;
+
+use sea_orm::DatabaseConnection;
+use tokio_util::sync::CancellationToken;
+
+use crate::content::ContentState;
+use crate::database;
+use crate::error::AppResult;
+use crate::settings::Settings;
+use crate::snapshots::AlertState;
+
+/// A reference-counted handle to what the handlers, jobs and commands of one process share.
+#[derive(Clone)]
+pub struct AppState(Arc<SharedState>);
+
+pub struct SharedState {
+    pub db: DatabaseConnection,
+    pub settings: Settings,
+    /// Cancelled on shutdown. Streams and background tasks must end when it is.
+    pub shutdown: CancellationToken,
+    pub alerts: AlertState,
+    pub content: ContentState,
+}
+
+impl AppState {
+    /// Fails if the database is unreachable or has pending migrations.
+    pub async fn connect(settings: Settings) -> AppResult<Self> {
+        let db = database::connect(&settings).await?;
+        database::require_current_schema(&db).await?;
+        Ok(Self(Arc::new(SharedState {
+            db,
+            shutdown: CancellationToken::new(),
+            alerts: AlertState::new(&settings),
+            content: ContentState::new(&settings),
+            settings,
+        })))
+    }
+}
+
+impl Deref for AppState {
+    type Target = SharedState;
+
+    fn deref(&self) -> &SharedState {
+        &self.0
+    }
+}
