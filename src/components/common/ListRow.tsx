@@ -1,0 +1,110 @@
+import type { ReactElement, ReactNode } from 'react';
+import {
+  type AccessibilityProps,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
+import { joinLabels } from '../../i18n/formatText';
+import { opacity, size, spacing, type ToneName, useTheme } from '../../theme';
+import { AppText } from './AppText';
+import { Badge, type BadgeProps } from './Badge';
+import { Icon, type IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Touchable } from './Touchable';
+
+export interface ListRowProps extends AccessibilityProps {
+  title: string;
+  subtitle?: string;
+  /** Decorative, and dropped under large text to leave the title its width. */
+  icon?: IconName;
+  /** Draws `icon` in a tile of this tone. */
+  iconTone?: ToneName;
+  /** Replaces `icon`, for example with a thumbnail. */
+  leading?: ReactNode;
+  /** `value` and `badge` follow the title, or move below it under large text. */
+  value?: string;
+  badge?: BadgeProps;
+  /** Defaults to a chevron when the row is pressable. Null removes it. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+  isDisabled?: boolean;
+  /** Shown below the subtitle. Add its text to `aria-label` when the row is pressable. */
+  children?: ReactNode;
+  style?: StyleProp<ViewStyle>;
+}
+
+function RowIcon({ icon, tone }: { icon: IconName; tone?: ToneName }): ReactElement {
+  return tone ? <IconTile icon={icon} tone={tone} /> : <Icon name={icon} color="textSecondary" />;
+}
+
+/** Has no horizontal padding: `ListGroup` or the enclosing sheet provides it. */
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  iconTone,
+  leading,
+  value,
+  badge,
+  onPress,
+  trailing = onPress && <Icon name="chevron-right" color="control" />,
+  isDisabled = false,
+  children,
+  style,
+  ...accessibilityProps
+}: ListRowProps): ReactElement {
+  const { isLargeText } = useTheme();
+  const details = (
+    <>
+      {value !== undefined && <AppText variant="secondary">{value}</AppText>}
+      {badge && <Badge {...badge} />}
+    </>
+  );
+  const content = (
+    <>
+      {leading ?? (icon && !isLargeText && <RowIcon icon={icon} tone={iconTone} />)}
+      <View style={styles.texts}>
+        <AppText variant={subtitle || iconTone || leading ? 'label' : 'bodyLarge'}>{title}</AppText>
+        {subtitle ? <AppText variant="secondary">{subtitle}</AppText> : null}
+        {isLargeText && details}
+        {children ? <View style={styles.children}>{children}</View> : null}
+      </View>
+      {!isLargeText && details}
+      {trailing}
+    </>
+  );
+
+  if (!onPress) {
+    return (
+      <View style={[styles.row, style]} {...accessibilityProps}>
+        {content}
+      </View>
+    );
+  }
+  return (
+    <Touchable
+      aria-label={joinLabels(title, subtitle, value, badge?.label)}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={[styles.row, isDisabled && styles.disabled, style]}
+      {...accessibilityProps}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: size.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+  },
+  texts: { flex: 1 },
+  children: { marginTop: spacing.sm, gap: spacing.xs },
+  disabled: { opacity: opacity.disabled },
+});

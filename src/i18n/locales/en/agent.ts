@@ -1,0 +1,3 @@
+import type { agent as fr } from '../fr/agent';
+
+export const agent: typeof fr = {};

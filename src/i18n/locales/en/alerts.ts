@@ -1,0 +1,3 @@
+import type { alerts as fr } from '../fr/alerts';
+
+export const alerts: typeof fr = {};

@@ -1,0 +1,3 @@
+import type { contacts as fr } from '../fr/contacts';
+
+export const contacts: typeof fr = {};

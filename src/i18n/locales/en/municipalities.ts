@@ -1,0 +1,3 @@
+import type { municipalities as fr } from '../fr/municipalities';
+
+export const municipalities: typeof fr = {};

@@ -1,0 +1,3 @@
+import type { preparedness as fr } from '../fr/preparedness';
+
+export const preparedness: typeof fr = {};

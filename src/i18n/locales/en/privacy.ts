@@ -1,0 +1,3 @@
+import type { privacy as fr } from '../fr/privacy';
+
+export const privacy: typeof fr = {};

@@ -1,0 +1,3 @@
+import type { recovery as fr } from '../fr/recovery';
+
+export const recovery: typeof fr = {};

@@ -1,0 +1,3 @@
+import type { settings as fr } from '../fr/settings';
+
+export const settings: typeof fr = {};

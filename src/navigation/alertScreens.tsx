@@ -1,0 +1,3 @@
+import { RootStack } from './routes';
+
+export const alertScreens = <RootStack.Group>{null}</RootStack.Group>;

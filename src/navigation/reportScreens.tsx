@@ -1,0 +1,3 @@
+import { RootStack } from './routes';
+
+export const reportScreens = <RootStack.Group>{null}</RootStack.Group>;
