@@ -12,9 +12,6 @@ import { getCurrentLevel, getUpcomingWarnings, getWarningsInForce } from './warn
 
 export const STALE_AFTER_MS = 2 * 60 * 1000;
 
-/** A snapshot without the one field that changes on every poll. */
-export type SnapshotContent = Omit<Snapshot, 'confirmedAt'>;
-
 /** What a snapshot means at one instant. */
 export interface Alerts {
   /** True with a crisis, an open event or a warning in force. */
@@ -36,6 +33,8 @@ export interface Alerts {
   shelters: Shelter[];
 }
 
+export type SnapshotVersion = Pick<Snapshot, 'revision' | 'confirmedAt'>;
+
 export type SituationStatus = 'stale' | 'noActiveAlert' | 'alerts';
 
 export function isMapActive(
@@ -46,7 +45,7 @@ export function isMapActive(
 }
 
 /** `snapshot` is undefined until the first one is received. `now` is the server's time. */
-export function getAlerts(snapshot: SnapshotContent | undefined, now: number): Alerts {
+export function getAlerts(snapshot: Snapshot | undefined, now: number): Alerts {
   const { warnings = [], events = [], reports = [], shelters = [] } = snapshot ?? {};
   const openEvents = getOpenEvents(events);
   const isMapped = snapshot !== undefined && isMapActive(snapshot, now);
@@ -82,4 +81,21 @@ export function getSituationStatus(hasActiveAlert: boolean, isDataStale: boolean
     return 'alerts';
   }
   return isDataStale ? 'stale' : 'noActiveAlert';
+}
+
+/**
+ * Responses arrive out of order, and a replica can lag. A held confirmation far in the future comes
+ * from a faulty server clock, and must not block every later snapshot.
+ */
+export function isOlderSnapshot(
+  received: SnapshotVersion,
+  held: SnapshotVersion,
+  now: number,
+): boolean {
+  const heldTime = Date.parse(held.confirmedAt);
+  if (heldTime - now >= STALE_AFTER_MS) {
+    return false;
+  }
+  const receivedTime = Date.parse(received.confirmedAt);
+  return receivedTime === heldTime ? received.revision < held.revision : receivedTime < heldTime;
 }
