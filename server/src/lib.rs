@@ -19,6 +19,7 @@ pub mod audit_log;
 pub mod cap;
 pub mod content;
 pub mod crisis;
+pub mod delivery;
 pub mod devices;
 pub mod events;
 pub mod files;

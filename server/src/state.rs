@@ -6,6 +6,7 @@ use tokio_util::sync::CancellationToken;
 
 use crate::content::ContentState;
 use crate::database;
+use crate::devices::DeviceState;
 use crate::error::AppResult;
 use crate::settings::Settings;
 use crate::snapshots::AlertState;
@@ -21,6 +22,7 @@ pub struct SharedState {
     pub shutdown: CancellationToken,
     pub alerts: AlertState,
     pub content: ContentState,
+    pub devices: DeviceState,
 }
 
 impl AppState {
@@ -33,6 +35,7 @@ impl AppState {
             shutdown: CancellationToken::new(),
             alerts: AlertState::new(&settings),
             content: ContentState::new(&settings),
+            devices: DeviceState::new(&settings),
             settings,
         })))
     }

@@ -1,5 +1,6 @@
 //! The HTTP layer that all areas share.
 
+pub mod cached_body;
 pub mod client_address;
 pub mod extract;
 mod health;

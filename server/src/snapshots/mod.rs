@@ -1,11 +1,15 @@
 //! The in-memory snapshot of each municipality.
 
+mod revision;
+
 use utoipa_axum::router::OpenApiRouter;
 
 use crate::error::AppResult;
 use crate::jobs::Job;
 use crate::settings::Settings;
 use crate::state::AppState;
+
+pub use revision::{lock_municipalities, lock_municipality, record_change};
 
 pub struct AlertState;
 
