@@ -8,10 +8,10 @@ import type { Phone, PhoneOptions } from './phone';
 import type { TestServer } from './server';
 
 const PHONE_VARIANTS = {
-  'fr-light-390': { language: 'fr', colorScheme: 'light', width: 390, fontScale: 1 },
-  'en-dark-430': { language: 'en', colorScheme: 'dark', width: 430, fontScale: 1 },
-  'en-light-320': { language: 'en', colorScheme: 'light', width: 320, fontScale: 1 },
-  'fr-dark-320-large': { language: 'fr', colorScheme: 'dark', width: 320, fontScale: 2 },
+  'fr-light-390': { systemLanguage: 'fr', colorScheme: 'light', width: 390, fontScale: 1 },
+  'en-dark-430': { systemLanguage: 'en', colorScheme: 'dark', width: 430, fontScale: 1 },
+  'en-light-320': { systemLanguage: 'en', colorScheme: 'light', width: 320, fontScale: 1 },
+  'fr-dark-320-large': { systemLanguage: 'fr', colorScheme: 'dark', width: 320, fontScale: 2 },
 } as const;
 
 interface ScenarioContext {
@@ -44,7 +44,7 @@ export function definePhoneScenario(
         server,
         staff,
         openPhone: options => openPhone({ ...variant, ...options }),
-        selectText: (french, english) => (variant.language === 'fr' ? french : english),
+        selectText: (french, english) => (variant.systemLanguage === 'fr' ? french : english),
         captureScreen: (phone, name) => saveScreenshot(phone.page, variantName, name),
       }));
   }
