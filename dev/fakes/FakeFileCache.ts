@@ -1,3 +1,4 @@
+import { createBearerHeaders } from '../../src/api/client';
 import type { FileCache, ImageSource } from '../../src/platform/files';
 import type { Platform } from '../../src/platform/Platform';
 import { MemoryBlobStore, type BlobStore } from './BlobStore';
@@ -30,7 +31,7 @@ export class FakeFileCache implements FileCache {
   }
 
   getAuthorizedImageSource(url: string, bearerToken: string): Promise<ImageSource> {
-    return Promise.resolve({ uri: url, headers: { Authorization: `Bearer ${bearerToken}` } });
+    return Promise.resolve({ uri: url, headers: createBearerHeaders(bearerToken) });
   }
 
   protected async fetchBlob(url: string, headers?: Record<string, string>): Promise<Blob> {

@@ -10,6 +10,11 @@ export interface MapPadding {
   left: number;
 }
 
+export const NO_MAP_PADDING: MapPadding = { top: 0, right: 0, bottom: 0, left: 0 };
+
+/** The gap, in points, that the camera leaves between fitted bounds and the padding. */
+export const MAP_FIT_MARGIN = 16;
+
 export interface MapMarker {
   id: string;
   coordinates: Coordinates;
