@@ -1,7 +1,9 @@
 import type { Topic } from '../src/api/schema';
+import { TOPICS } from '../src/api/schemas/notifications';
 import { ListenerSet } from '../src/platform/ListenerSet';
 import type { PushGateway, PushMessage } from '../src/platform/pushGateway';
 import type { Unsubscribe } from '../src/platform/types';
+import { matchesTopics } from '../src/services/rules/notifications';
 
 export interface PushScriptStep {
   /** Counted from the subscription. */
@@ -11,8 +13,7 @@ export interface PushScriptStep {
 
 /** Emits the messages of a script, and those that a test passes to `emitMessage`. */
 export class FakePushGateway implements PushGateway {
-  /** Null until the app calls `setTopics`: every notification is then delivered. */
-  topics: Topic[] | null = null;
+  topics: readonly Topic[] = TOPICS;
   private readonly token = `fake-${Math.random().toString(36).slice(2)}`;
   private readonly listeners = new ListenerSet<PushMessage>();
 
@@ -42,7 +43,6 @@ export class FakePushGateway implements PushGateway {
   }
 
   private filterByTopics(message: PushMessage): PushMessage {
-    const isSubscribed = (topic: Topic): boolean => this.topics?.includes(topic) ?? true;
-    return message.filter(({ kind, topics }) => kind === 'test' || topics.some(isSubscribed));
+    return message.filter(notification => matchesTopics(notification, this.topics));
   }
 }
