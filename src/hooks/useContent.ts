@@ -31,7 +31,7 @@ function selectContent(state: RootState, id: string | null): Content {
   return {
     status: id === null || id in state.content.failedIds ? 'unavailable' : 'loading',
     themes,
-    risks: selectGeneralRisks(state),
+    risks: selectGeneralRisks(state, id ?? ''),
     infoItems: EMPTY_LIST,
     contacts: EMPTY_LIST,
   };

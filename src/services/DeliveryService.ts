@@ -1,6 +1,7 @@
 import { fetchActiveNotifications, postTestNotification } from '../api/devices';
 import type { PushMessage } from '../platform/pushGateway';
 import type { Unsubscribe } from '../platform/types';
+import { isSameJson } from '../store/isSameJson';
 import { selectIsDeliveryEnabled, selectRegistration } from '../store/selectors';
 import { watchStore } from '../store/watchStore';
 import type { DeviceService } from './DeviceService';
@@ -16,7 +17,7 @@ const MAINTENANCE_INTERVAL_MS = 30_000;
 export class DeliveryService {
   private readonly presenter: NotificationPresenter;
   private readonly fetchQueue = new SerialQueue();
-  private messageCount = 0;
+  private lastMessage: PushMessage | null = null;
   private stopWatching: Unsubscribe | null = null;
   private stopListening: Unsubscribe | null = null;
   private cancelRetry: Unsubscribe | null = null;
@@ -33,7 +34,7 @@ export class DeliveryService {
     this.stop();
     const unwatch = watchStore(
       this.context.store,
-      state => selectIsDeliveryEnabled(state) && selectRegistration(state),
+      state => selectIsDeliveryEnabled(state) && JSON.stringify(selectRegistration(state)),
       () => this.requestSync(),
     );
     const timer = setInterval(() => this.runMaintenance(), MAINTENANCE_INTERVAL_MS);
@@ -103,17 +104,17 @@ export class DeliveryService {
   }
 
   private handleMessage(message: PushMessage): void {
-    this.messageCount += 1;
+    this.lastMessage = message;
     this.presenter.showNotifications(message).catch(logUnexpectedError);
   }
 
   private async fetchAndShowNotifications(): Promise<void> {
-    const initialMessageCount = this.messageCount;
+    const initialMessage = this.lastMessage;
     const notifications = await this.device.sendRequest(credentials =>
       fetchActiveNotifications(this.context.api, credentials),
     );
     // A message that arrived meanwhile can be newer than this list, which would then cancel it.
-    return this.messageCount === initialMessageCount
+    return this.lastMessage === initialMessage || isSameJson(this.lastMessage, notifications)
       ? this.presenter.showNotifications(notifications)
       : this.fetchAndShowNotifications();
   }

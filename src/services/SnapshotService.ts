@@ -6,6 +6,7 @@ import {
   selectCurrentMunicipalityId,
   selectNow,
   selectPolledMunicipalityIds,
+  selectSnapshot,
   selectSnapshotVersion,
 } from '../store/selectors';
 import { snapshotFailed, snapshotReceived } from '../store/slices/snapshotsSlice';
@@ -23,7 +24,7 @@ export class SnapshotService {
   private readonly observedIds: string[] = [];
   private readonly lastRequestNumbers = new Map<string, number>();
 
-  /** `onPolledChange` is called when a poll returns a new ETag. */
+  /** `onPolledChange` is called when a poll finds a change that no stream had delivered. */
   constructor(
     private readonly context: ServiceContext,
     private readonly onPolledChange: () => void,
@@ -35,7 +36,11 @@ export class SnapshotService {
     const cleanups = [
       () => clearInterval(timer),
       runStoreEffect(store, selectCurrentMunicipalityId, id => this.openStream(id)),
-      watchStore(store, selectPolledMunicipalityIds, () => void this.refreshAll()),
+      watchStore(
+        store,
+        state => selectPolledMunicipalityIds(state).join(),
+        () => void this.refreshAll(),
+      ),
       // A followed municipality has no stream, so its notification is the first sign of a change.
       watchStore(
         store,
@@ -74,8 +79,9 @@ export class SnapshotService {
       if (serverTime !== null) {
         correctClock(store, serverTime, requestStartTime);
       }
+      const previous = selectSnapshot(store.getState(), id);
       this.storeSnapshot(snapshot);
-      if (cached && snapshot.etag !== cached.etag) {
+      if (previous && previous !== selectSnapshot(store.getState(), id)) {
         this.onPolledChange();
       }
     } catch (error) {

@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
-import type { Article, MunicipalityContent, Risk, SharedContent } from '../api/schema';
+import type { Article, MunicipalityContent, SharedContent } from '../api/schema';
 import { loadBundledContent } from '../services/bundledContent';
-import { resolveArticle } from '../services/rules/articles';
+import { getArticleRisks, resolveArticle } from '../services/rules/articles';
 import { selectLanguage } from './selectors';
 import type { RootState } from './store';
 
@@ -18,21 +18,9 @@ export function selectMunicipalityContent(
 }
 
 /** One entry per shared article, for a municipality whose own risks are not known yet. */
-export const selectGeneralRisks = createSelector([selectSharedContent], ({ articles }): Risk[] =>
-  articles
-    .filter(article => article.lang === 'fr')
-    .map(({ id, themeId, icon, title, summary }) => {
-      const english = articles.find(article => article.id === id && article.lang === 'en');
-      return {
-        id,
-        municipalityId: '',
-        themeId,
-        icon,
-        title: { fr: title, en: english?.title ?? null },
-        summary: { fr: summary, en: english?.summary ?? null },
-        articleId: id,
-      };
-    }),
+export const selectGeneralRisks = createSelector(
+  [selectSharedContent, (_state: RootState, municipalityId: string) => municipalityId],
+  ({ articles }, municipalityId) => getArticleRisks(articles, municipalityId),
 );
 
 export function selectArticle(

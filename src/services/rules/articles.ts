@@ -1,4 +1,4 @@
-import type { Article, Lang } from '../../api/schema';
+import type { Article, Lang, Risk } from '../../api/schema';
 
 /**
  * A municipality's own copy replaces the shared article in every language, since it can hold local
@@ -22,4 +22,22 @@ export function resolveArticle(
     translations.find(article => article.lang === 'fr') ??
     null
   );
+}
+
+/** Describes each article as a risk of `municipalityId`. */
+export function getArticleRisks(articles: readonly Article[], municipalityId: string): Risk[] {
+  return articles
+    .filter(article => article.lang === 'fr')
+    .map(({ id, themeId, icon, title, summary }) => {
+      const english = articles.find(article => article.id === id && article.lang === 'en');
+      return {
+        id,
+        municipalityId,
+        themeId,
+        icon,
+        title: { fr: title, en: english?.title ?? null },
+        summary: { fr: summary, en: english?.summary ?? null },
+        articleId: id,
+      };
+    });
 }
