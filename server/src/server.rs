@@ -10,7 +10,7 @@ use crate::http::listener::{accept_connections, bind_listener};
 use crate::http::router::build_router;
 use crate::settings::Settings;
 use crate::state::AppState;
-use crate::{files, jobs, snapshots, telemetry};
+use crate::{files, jobs, mail, snapshots, telemetry};
 
 /// A replica that accepts connections until `state.shutdown` is cancelled.
 pub struct Server {
@@ -21,6 +21,7 @@ pub struct Server {
 
 impl Server {
     pub async fn start(settings: Settings) -> AppResult<Self> {
+        mail::validate_settings(&settings)?;
         let state = AppState::connect(settings).await?;
         files::prepare_storage(&state).await?;
         snapshots::start(&state).await?;

@@ -4,6 +4,7 @@ use std::sync::Arc;
 use sea_orm::DatabaseConnection;
 use tokio_util::sync::CancellationToken;
 
+use crate::accounts::CredentialThrottle;
 use crate::content::ContentState;
 use crate::database;
 use crate::devices::DeviceState;
@@ -20,6 +21,7 @@ pub struct SharedState {
     pub settings: Settings,
     /// Cancelled on shutdown. Streams and background tasks must end when it is.
     pub shutdown: CancellationToken,
+    pub credential_throttle: CredentialThrottle,
     pub alerts: AlertState,
     pub content: ContentState,
     pub devices: DeviceState,
@@ -32,6 +34,7 @@ impl AppState {
         database::require_current_schema(&db).await?;
         Ok(Self(Arc::new(SharedState {
             db,
+            credential_throttle: CredentialThrottle::default(),
             shutdown: CancellationToken::new(),
             alerts: AlertState::new(&settings),
             content: ContentState::new(&settings),

@@ -23,6 +23,7 @@ CREATE INDEX ON session (account_id);
 CREATE TABLE password_token (
     token_hash bytea PRIMARY KEY,
     account_id uuid NOT NULL REFERENCES account ON DELETE CASCADE,
+    issuer_id uuid REFERENCES account ON DELETE CASCADE,
     expires_at timestamptz NOT NULL
 );
 CREATE INDEX ON password_token (account_id);

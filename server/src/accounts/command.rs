@@ -3,8 +3,8 @@ use std::io::{self, IsTerminal};
 use entity::accounts::Role;
 use sea_orm::ActiveEnum;
 
-use super::password::hash_password;
-use super::service::{NewAccount, create_account};
+use super::password_hashing::hash_password;
+use super::team::{NewAccount, create_account};
 use super::validation::validate_password;
 use crate::error::{AppError, AppResult};
 use crate::state::AppState;

@@ -1,18 +1,67 @@
 use chrono::{DateTime, TimeDelta, Utc};
 use entity::accounts::{account, session};
 use sea_orm::ActiveValue::Set;
-use sea_orm::{ActiveModelTrait, ColumnTrait, ConnectionTrait, EntityTrait, QueryFilter};
+use sea_orm::{
+    ActiveModelTrait, ColumnTrait, ConnectionTrait, EntityTrait, QueryFilter, QuerySelect,
+    QueryTrait, TransactionTrait,
+};
 use uuid::Uuid;
 
+use super::team::find_enabled_account;
+use super::types::SignInRequest;
+use super::validation::normalize_identifier;
 use crate::common::timestamp::get_current_time;
 use crate::common::token::{generate_token, hash_token};
-use crate::error::AppResult;
+use crate::error::{AppError, AppResult, ErrorCode};
+use crate::http::client_address::ClientAddress;
+use crate::state::AppState;
 
-const SESSION_LIFETIME: TimeDelta = TimeDelta::hours(12);
+pub const SESSION_LIFETIME: TimeDelta = TimeDelta::hours(12);
 
 pub struct SessionToken {
     pub token: String,
     pub expires_at: DateTime<Utc>,
+}
+
+/// An unknown identifier, a disabled account and a wrong password all fail in the same way.
+pub async fn sign_in(
+    state: &AppState,
+    address: ClientAddress,
+    request: SignInRequest,
+) -> AppResult<(SessionToken, account::Model)> {
+    let invalid_credentials = || {
+        AppError::new(
+            ErrorCode::InvalidCredentials,
+            "the identifier or the password is incorrect",
+        )
+    };
+    let identifier = normalize_identifier(&request.identifier);
+    let account = find_enabled_account(&identifier).one(&state.db).await?;
+    let stored_hash = account.and_then(|account| account.password_hash);
+    let is_correct = state
+        .credential_throttle
+        .verify_password(
+            address,
+            &identifier,
+            &request.password,
+            stored_hash.as_deref(),
+        )
+        .await?;
+    if !is_correct {
+        return Err(invalid_credentials());
+    }
+
+    // The account may have been disabled, or its password replaced, during the verification.
+    let transaction = state.db.begin().await?;
+    let account = find_enabled_account(&identifier)
+        .filter(account::Column::PasswordHash.eq(stored_hash))
+        .lock_shared()
+        .one(&transaction)
+        .await?
+        .ok_or_else(invalid_credentials)?;
+    let session = create_session(&transaction, account.id).await?;
+    transaction.commit().await?;
+    Ok((session, account))
 }
 
 pub async fn create_session(
@@ -42,4 +91,29 @@ pub async fn find_session(
         .one(db)
         .await?;
     Ok(row.and_then(|(session, account)| Some((session, account?))))
+}
+
+/// Ends every session of the account except `retained_session`.
+pub async fn revoke_sessions(
+    db: &impl ConnectionTrait,
+    account_id: Uuid,
+    retained_session: Option<&session::Model>,
+) -> AppResult<()> {
+    session::Entity::delete_many()
+        .filter(session::Column::AccountId.eq(account_id))
+        .apply_if(retained_session, |query, session| {
+            query.filter(session::Column::TokenHash.ne(session.token_hash.clone()))
+        })
+        .exec(db)
+        .await?;
+    Ok(())
+}
+
+pub async fn delete_expired_sessions(db: &impl ConnectionTrait) -> AppResult<()> {
+    let is_expired = session::Column::ExpiresAt.lte(get_current_time());
+    session::Entity::delete_many()
+        .filter(is_expired)
+        .exec(db)
+        .await?;
+    Ok(())
 }

@@ -1,11 +1,9 @@
-//! Audit log.
+//! The append-only log of who did what, and when.
 
-use utoipa_axum::router::OpenApiRouter;
-
-use crate::state::AppState;
+mod reader;
+mod routes;
+mod types;
 mod writer;
-pub use writer::{AuditRecord, format_summary, record_action, record_actions};
 
-pub fn routes() -> OpenApiRouter<AppState> {
-    OpenApiRouter::new()
-}
+pub use routes::routes;
+pub use writer::{AuditRecord, format_summary, record_action, record_actions};

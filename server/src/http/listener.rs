@@ -13,6 +13,7 @@ use hyper::server::conn::http1;
 use hyper::service::service_fn;
 use hyper_util::rt::{TokioIo, TokioTimer};
 use hyper_util::server::graceful::GracefulShutdown;
+use rustix::process::{Resource, Rlimit, getrlimit, setrlimit};
 use tokio::net::{TcpListener, TcpSocket, TcpStream};
 use tokio::sync::{OwnedSemaphorePermit, Semaphore};
 use tower::Service;
@@ -25,6 +26,8 @@ const BACKLOG: u32 = 65_535;
 /// Connections above `MAX_CONNECTIONS` that may wait for their 503. Further ones are closed.
 const MAX_OVERFLOW_CONNECTIONS: u32 = 256;
 const OVERFLOW_TIMEOUT: Duration = Duration::from_secs(5);
+/// File descriptors kept for overflow connections, PostgreSQL and uploaded files.
+const RESERVED_FILE_COUNT: u64 = 512;
 /// How long requests in progress may take to finish on shutdown.
 const SHUTDOWN_TIMEOUT: Duration = Duration::from_secs(3);
 
@@ -45,9 +48,11 @@ pub fn bind_listener(address: SocketAddr) -> AppResult<TcpListener> {
 
 /// Serves `router` until `state.shutdown` is cancelled, then drains the open connections.
 pub async fn accept_connections(mut listener: TcpListener, router: Router, state: AppState) {
-    let settings = &state.settings;
-    let regular =
-        ConnectionHandler::new(router, settings.max_connections, settings.client_timeout());
+    let timeout = state.settings.client_timeout();
+    #[cfg(target_os = "linux")]
+    set_write_timeout(&listener, timeout);
+    let max_connections = reserve_file_descriptors(state.settings.max_connections);
+    let regular = ConnectionHandler::new(router, max_connections, timeout);
     let overflow = ConnectionHandler::for_overflow();
     let graceful = GracefulShutdown::new();
 
@@ -72,6 +77,37 @@ pub async fn accept_connections(mut listener: TcpListener, router: Router, state
         .is_err()
     {
         tracing::warn!("shutdown timeout reached with connections still open");
+    }
+}
+
+/// Makes the kernel close an accepted connection whose client has stopped reading.
+#[cfg(target_os = "linux")]
+fn set_write_timeout(listener: &TcpListener, timeout: Duration) {
+    let milliseconds = u32::try_from(timeout.as_millis()).unwrap_or(u32::MAX);
+    if let Err(error) = rustix::net::sockopt::set_tcp_user_timeout(listener, milliseconds) {
+        tracing::warn!(%error, "cannot set TCP_USER_TIMEOUT");
+    }
+}
+
+/// Raises the soft limit on open files to the hard limit, and returns how many connections fit.
+/// Accepting more would leave no descriptor for a database connection.
+fn reserve_file_descriptors(max_connections: u32) -> u32 {
+    let maximum = getrlimit(Resource::Nofile).maximum;
+    let raised_limit = Rlimit {
+        current: maximum,
+        maximum,
+    };
+    if let Err(error) = setrlimit(Resource::Nofile, raised_limit) {
+        tracing::warn!(%error, "cannot raise the limit on open files");
+    }
+
+    let file_limit = getrlimit(Resource::Nofile).current.unwrap_or(u64::MAX);
+    match u32::try_from(file_limit - RESERVED_FILE_COUNT.min(file_limit / 2)) {
+        Ok(capacity) if capacity < max_connections => {
+            tracing::warn!(capacity, "the limit on open files lowers MAX_CONNECTIONS");
+            capacity
+        }
+        _ => max_connections,
     }
 }
 

@@ -1,5 +1,6 @@
 //! The HTTP layer that all areas share.
 
+mod admin_site;
 pub mod cached_body;
 pub mod client_address;
 pub mod extract;

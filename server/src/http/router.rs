@@ -2,7 +2,7 @@ use axum::Router;
 use utoipa::openapi::OpenApi;
 use utoipa_axum::router::OpenApiRouter;
 
-use super::{health, middleware, openapi};
+use super::{admin_site, health, middleware, openapi};
 use crate::error::{AppError, ErrorCode};
 use crate::state::AppState;
 use crate::{
@@ -22,6 +22,7 @@ fn collect_memory_routes() -> OpenApiRouter<AppState> {
 fn collect_standard_routes() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
         .merge(accounts::routes())
+        .merge(admin_site::routes())
         .merge(audit_log::routes())
         .merge(cap::routes())
         .merge(content::routes())

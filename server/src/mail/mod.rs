@@ -1,12 +1,18 @@
 //! Mail to staff. A request only inserts into the outbox, so an SMTP failure cannot fail it.
 
+mod delivery;
 mod messages;
 mod outbox;
 
 use crate::jobs::Job;
 
-pub use messages::enqueue_crisis_level_mail;
+pub use delivery::validate_settings;
+pub use messages::{enqueue_crisis_level_mail, enqueue_password_link_mail};
 
 pub fn jobs() -> Vec<Job> {
-    Vec::new()
+    vec![Job::new(
+        "send_mails",
+        "*/5 * * * * *",
+        delivery::send_mails,
+    )]
 }

@@ -7,6 +7,8 @@ pub struct Model {
     #[sea_orm(primary_key, auto_increment = false)]
     pub token_hash: Vec<u8>,
     pub account_id: Uuid,
+    /// The editor or admin who created the link. `None` for a self-service reset.
+    pub issuer_id: Option<Uuid>,
     pub expires_at: DateTimeUtc,
 }
 

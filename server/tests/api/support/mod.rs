@@ -2,6 +2,7 @@ mod app;
 mod cli;
 mod client;
 mod database;
+mod process;
 mod territory;
 
 use std::time::Duration;
@@ -10,6 +11,7 @@ pub use app::*;
 pub use cli::*;
 pub use client::*;
 pub use database::*;
+pub use process::*;
 pub use territory::*;
 
 /// Only bounds how long a failing test runs. No passing test depends on it.
