@@ -3,7 +3,7 @@ use std::sync::Arc;
 
 use clap::{CommandFactory, FromArgMatches};
 use entity::accounts::{Role, account};
-use sea_orm::{Database, DatabaseConnection};
+use sea_orm::{ConnectionTrait, Database, DatabaseConnection};
 use tokio::runtime::Runtime;
 use uuid::Uuid;
 use vigie_server::accounts::{NewAccount, create_account, create_session};
@@ -70,6 +70,10 @@ impl TestApp {
 
     pub fn db(&self) -> &DatabaseConnection {
         &self.state.db
+    }
+
+    pub async fn execute_sql(&self, sql: &str) {
+        self.db().execute_unprepared(sql).await.unwrap();
     }
 
     pub fn anonymous(&self) -> TestClient {
