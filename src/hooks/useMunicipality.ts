@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { shallowEqual } from 'react-redux';
 import type { BoundaryGeometry, Municipality } from '../api/schema';
 import type { MunicipalityInfo } from '../api/schemas/territory';
+import { localizeText } from '../i18n/formatText';
 import { DEFAULT_TIME_ZONE } from '../services/bundledContent';
 import { logUnexpectedError } from '../services/logging';
 import { POLL_INTERVAL_MS } from '../services/SnapshotService';
@@ -13,6 +14,7 @@ import {
 import type { RootState } from '../store/store';
 import { useRuntime } from './useRuntime';
 import { useAppSelector } from './useStore';
+import { useLanguage } from './useSystem';
 
 /** `last` is the one kept when the position is unknown or outside the territory. */
 export type MunicipalitySource = 'manual' | 'gps' | 'last';
@@ -77,4 +79,11 @@ export function useMunicipalityStatuses(): Record<string, Municipality> {
   }, [content]);
 
   return useAppSelector(state => state.territory.statuses);
+}
+
+/** Empty for an id that is not in the territory. */
+export function useMunicipalityName(id: string | null): string {
+  const municipality = useMunicipality(id);
+  const lang = useLanguage();
+  return municipality ? localizeText(municipality.name, lang) : '';
 }

@@ -52,6 +52,9 @@ export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStack
   Name
 >;
 
+/** The parameters of `Tabs` that open Home itself, whatever its stack shows. */
+export const HOME_PARAMS = { screen: 'HomeTab', params: { screen: 'Home', pop: true } } as const;
+
 export const RootStack = createNativeStackNavigator<RootStackParamList>();
 
 export function useRootNavigation(): NativeStackNavigationProp<RootStackParamList> {

@@ -1,11 +1,11 @@
 import type { Notification } from '../api/schema';
 import { NOTIFICATION_CHANNELS } from '../api/schemas/notifications';
+import { getTranslator } from '../i18n/i18n';
 import { selectLanguage, selectNow, selectSubscription } from '../store/selectors';
 import { notificationsShown } from '../store/slices/notificationsSlice';
 import { tickClock } from './clock';
 import { logUnexpectedError } from './logging';
-import { getNotificationData } from './notificationTarget';
-import { NOTIFICATION_TEXTS } from './notificationTexts';
+import { getNotificationData } from './notificationData';
 import { isNotificationRelevant } from './rules/notifications';
 import { SerialQueue } from './scheduling/SerialQueue';
 import type { ServiceContext } from './ServiceContext';
@@ -84,8 +84,8 @@ export class NotificationPresenter {
       return false;
     }
 
-    const texts = NOTIFICATION_TEXTS[selectLanguage(state)];
-    await center.configureChannels(texts.channelNames);
+    const t = getTranslator(selectLanguage(state));
+    await center.configureChannels(t('notifications.channels', { returnObjects: true }));
     // The most urgent one is displayed last, which puts it on top.
     for (const notification of [...active].reverse()) {
       const { id, channel, title, body } = notification;
@@ -97,7 +97,7 @@ export class NotificationPresenter {
       }
     }
     if (newIds.length > 1) {
-      await center.displayGroupSummary(texts.groupTitle);
+      await center.displayGroupSummary(t('notifications.groupTitle'));
     }
     return true;
   }

@@ -1,10 +1,10 @@
 import { createSelector } from '@reduxjs/toolkit';
-import type { DeviceRegistration, Lang, Snapshot } from '../api/schema';
+import type { DeviceRegistration, Lang, Notification, Snapshot } from '../api/schema';
 import { TOPICS } from '../api/schemas/notifications';
 import type { MunicipalityInfo } from '../api/schemas/territory';
 import { BUNDLED_MUNICIPALITIES, loadBundledBoundaries } from '../services/bundledContent';
 import type { Boundary } from '../services/rules/geometry';
-import type { Subscription } from '../services/rules/notifications';
+import { isNotificationRelevant, type Subscription } from '../services/rules/notifications';
 import { isStale, type SnapshotVersion } from '../services/rules/situation';
 import type { LocationMode } from './slices/settingsSlice';
 import type { RootState } from './store';
@@ -91,6 +91,13 @@ export const selectSubscription = createSelector(
     topics,
   }),
 );
+
+export function selectBannerNotifications(state: RootState): Notification[] {
+  const { active, bannerIds } = state.notifications;
+  return active
+    .filter(({ id }) => bannerIds.includes(id))
+    .filter(item => isNotificationRelevant(item, selectSubscription(state), selectNow(state)));
+}
 
 /** The device is not registered before the user has been told what the app does. */
 export function selectIsDeliveryEnabled(state: RootState): boolean {

@@ -40,7 +40,8 @@ export const mapSize = {
   reportMarker: 34,
   markerRing: 3,
   staticMapHeight: 150,
+  statusCardHeight: 94,
 } as const;
 
 /** The list sheet's height, as a share of the map's. */
-export const sheetHeightRatio = { collapsed: 0.28, expanded: 0.66 } as const;
+export const sheetHeightRatio = { collapsed: 0.26, expanded: 0.66 } as const;

@@ -1,6 +1,8 @@
 import type { Event } from '../../api/schema';
 
-export const ENDED_EVENT_RETENTION_MS = 6 * 60 * 60 * 1000;
+export const MAX_SEVERITY = 4;
+
+const ENDED_EVENT_RETENTION_MS = 6 * 60 * 60 * 1000;
 
 /** Real events before exercises, then highest severity, then most recently updated. */
 export function getOpenEvents(events: readonly Event[]): Event[] {

@@ -8,7 +8,13 @@ import type {
   WarningLevel,
 } from '../../api/schema';
 import { getEndedEvents, getOpenEvents } from './events';
-import { getCurrentLevel, getUpcomingWarnings, getWarningsInForce } from './warnings';
+import {
+  getCurrentLevel,
+  getUpcomingWarnings,
+  getWarningPhase,
+  getWarningsInForce,
+  sortWarnings,
+} from './warnings';
 
 export const STALE_AFTER_MS = 2 * 60 * 1000;
 
@@ -22,6 +28,8 @@ export interface Alerts {
   crisisChangedAt: string | null;
   isExercise: boolean;
   reportingEnabled: boolean;
+  /** Every warning that has not expired, green ones included. */
+  warnings: Warning[];
   warningsInForce: Warning[];
   upcomingWarnings: Warning[];
   /** Null without a bulletin. */
@@ -56,6 +64,7 @@ export function getAlerts(snapshot: Snapshot | undefined, now: number): Alerts {
     crisisChangedAt: snapshot?.crisisChangedAt ?? null,
     isExercise: snapshot?.isExercise ?? false,
     reportingEnabled: snapshot?.reportingEnabled ?? false,
+    warnings: sortWarnings(warnings).filter(item => getWarningPhase(item, now) !== 'expired'),
     warningsInForce: getWarningsInForce(warnings, now),
     upcomingWarnings: getUpcomingWarnings(warnings, now),
     weatherLevel: getCurrentLevel(warnings, 'weather', now),

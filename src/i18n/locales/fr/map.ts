@@ -1,1 +1,39 @@
-export const map = {};
+export const map = {
+  label: 'Carte : {{municipality}}',
+  changeMunicipality: '{{municipality}}, changer de commune',
+  noMunicipality: {
+    title: 'Aucune commune choisie',
+    message: 'Choisissez une commune pour voir sa carte.',
+    action: 'Choisir une commune',
+  },
+  status: { live: 'En direct', updating: 'Actualisation', stale: 'Non actualisé' },
+  centerOnPosition: 'Centrer sur ma position',
+  fitMunicipality: 'Voir toute la commune',
+  report: 'Signaler',
+  noWarning: { title: 'Aucune vigilance en cours', suffix: '\nAucun événement à afficher.' },
+  unmappedEvents_one: 'Un événement est en cours. Le voir sur l’accueil',
+  unmappedEvents_other: '{{count}} événements sont en cours. Les voir sur l’accueil',
+  stale: {
+    title: 'Situation actuelle inconnue',
+    since: 'Aucune information {{time}}.',
+    never: 'Le serveur n’a pas encore pu être joint.',
+  },
+  openEvents_zero: 'Aucun événement publié',
+  openEvents_one: '{{count}} événement en cours',
+  openEvents_other: '{{count}} événements en cours',
+  emptyList: 'Les événements publiés par la mairie apparaîtront ici.',
+  expandList: 'Agrandit ou réduit la liste',
+  sections: {
+    shelters: 'Lieux d’accueil ouverts',
+    reports: 'Signalements des habitants',
+    warnings: 'Vigilances en cours',
+    endedEvents: 'Événements terminés',
+  },
+  distance: 'À {{distance}}',
+  residentReport: 'Signalement · {{theme}}',
+  shelter: {
+    title: 'Lieu d’accueil',
+    wheelchairAccessible: 'Accessible en fauteuil roulant',
+    distanceNote: 'Distances à vol d’oiseau.',
+  },
+};
