@@ -7,6 +7,7 @@ pub mod common;
 pub mod database;
 pub mod error;
 pub mod http;
+pub mod import;
 pub mod jobs;
 pub mod server;
 pub mod settings;

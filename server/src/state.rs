@@ -5,10 +5,13 @@ use sea_orm::DatabaseConnection;
 use tokio_util::sync::CancellationToken;
 
 use crate::accounts::CredentialThrottle;
-use crate::content::ContentState;
+use crate::common::rate_limiter::RateLimiter;
+use crate::content::ContentCache;
 use crate::database;
 use crate::devices::DeviceState;
 use crate::error::AppResult;
+use crate::files::{FileStorage, ImageWorkers};
+use crate::reports::build_address_limiter;
 use crate::settings::Settings;
 use crate::snapshots::AlertState;
 
@@ -23,7 +26,10 @@ pub struct SharedState {
     pub shutdown: CancellationToken,
     pub credential_throttle: CredentialThrottle,
     pub alerts: AlertState,
-    pub content: ContentState,
+    pub content_cache: ContentCache,
+    pub files: FileStorage,
+    pub image_workers: ImageWorkers,
+    pub report_address_limiter: RateLimiter,
     pub devices: DeviceState,
 }
 
@@ -37,7 +43,10 @@ impl AppState {
             credential_throttle: CredentialThrottle::default(),
             shutdown: CancellationToken::new(),
             alerts: AlertState::new(&settings),
-            content: ContentState::new(&settings),
+            content_cache: ContentCache::default(),
+            files: FileStorage::new(settings.upload_directory.clone()),
+            image_workers: ImageWorkers::default(),
+            report_address_limiter: build_address_limiter(&settings),
             devices: DeviceState::new(&settings),
             settings,
         })))

@@ -1,5 +1,6 @@
 //! Municipalities, and the enums that every area shares.
 
+pub mod boundary;
 pub mod municipality;
 
 use sea_orm::entity::prelude::*;

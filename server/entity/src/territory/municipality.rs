@@ -11,9 +11,6 @@ pub struct Model {
     pub name_fr: String,
     pub name_en: Option<String>,
     pub postal_codes: Vec<String>,
-    /// A GeoJSON Polygon or MultiPolygon geometry.
-    #[sea_orm(column_type = "JsonBinary")]
-    pub boundary: Json,
     pub reporting_enabled: bool,
     pub crisis_level: CrisisLevel,
     pub crisis_changed_at: Option<DateTimeUtc>,

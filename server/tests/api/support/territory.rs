@@ -5,10 +5,9 @@
 //!      |   A   |   B   |   C   |
 //! ```
 
-use entity::territory::municipality;
-use sea_orm::ActiveValue::Set;
-use sea_orm::{ActiveModelTrait, DatabaseConnection};
-use serde_json::json;
+use entity::territory::boundary::BoundaryGeometry;
+use sea_orm::DatabaseConnection;
+use vigie_server::territory::{MunicipalityFeature, import_municipalities};
 
 /// Named "Alphaville".
 pub const MUNICIPALITY_A: &str = "13001";
@@ -39,25 +38,24 @@ pub const POSITION_OUTSIDE: Position = Position {
 /// Inserts the three municipalities, with no crisis and with reporting disabled.
 pub async fn insert_territory(db: &DatabaseConnection) {
     let (south, north) = (43.5, 43.6);
-    for (id, name, postal_code, west, east) in [
+    let features = [
         (MUNICIPALITY_A, "Alphaville", "13100", 5.0, 5.1),
         (MUNICIPALITY_B, "Bétaville", "13200", 5.1, 5.2),
         (MUNICIPALITY_C, "Gammaville", "84300", 5.2, 5.3),
-    ] {
-        let ring = [
-            [west, south],
-            [east, south],
-            [east, north],
-            [west, north],
-            [west, south],
-        ];
-        let municipality = municipality::ActiveModel {
-            id: Set(id.to_owned()),
-            name_fr: Set(name.to_owned()),
-            postal_codes: Set(vec![postal_code.to_owned()]),
-            boundary: Set(json!({ "type": "Polygon", "coordinates": [ring] })),
-            ..Default::default()
-        };
-        municipality.insert(db).await.unwrap();
-    }
+    ]
+    .map(|(id, name, postal_code, west, east)| MunicipalityFeature {
+        id: id.to_owned(),
+        name: name.to_owned(),
+        postal_codes: vec![postal_code.to_owned()],
+        geometry: BoundaryGeometry::Polygon {
+            coordinates: vec![vec![
+                [west, south],
+                [east, south],
+                [east, north],
+                [west, north],
+                [west, south],
+            ]],
+        },
+    });
+    import_municipalities(db, &features).await.unwrap();
 }
