@@ -2,7 +2,7 @@ import { createBearerHeaders } from '../../api/client';
 import type { FileCache } from '../files';
 import type { FileDirectory } from './FileDirectory';
 
-/** The extension is arbitrary but required: iOS appends `.png` to an image path that has none. */
+/** The extension is arbitrary: the iOS image loader assumes PNG for a path that has none. */
 function getFileName(url: string): string {
   return `${url.replace(/[^A-Za-z0-9-]/g, character => `_${character.charCodeAt(0)}_`)}.bin`;
 }
