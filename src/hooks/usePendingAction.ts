@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { logUnexpectedError } from '../services/logging';
 
 /** Returns whether `action` is running, and a handler that starts it. */
 export function usePendingAction(action: () => Promise<unknown>): [boolean, () => void] {
@@ -6,7 +7,9 @@ export function usePendingAction(action: () => Promise<unknown>): [boolean, () =
 
   function startAction(): void {
     setIsPending(true);
-    void action().finally(() => setIsPending(false));
+    void action()
+      .catch(logUnexpectedError)
+      .finally(() => setIsPending(false));
   }
 
   return [isPending, startAction];

@@ -13,6 +13,13 @@ export function isTranslationMissing(text: LocalizedText, lang: Lang): boolean {
   return text[lang] === null && text.fr !== '';
 }
 
+/** "in Rognac" or "à Rognac". French contracts the article: "Le Rove" gives "au Rove". */
+export function formatPlace(name: string, lang: Lang): string {
+  return lang === 'fr'
+    ? `à ${name}`.replace(/^à Le /, 'au ').replace(/^à Les /, 'aux ')
+    : `in ${name}`;
+}
+
 export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }

@@ -1,6 +1,6 @@
 import type { Lang, LocalizedText } from '../api/schema';
 import { formatDistance, formatFileSize, formatNumber } from './formatNumber';
-import { isTranslationMissing, localizeText } from './formatText';
+import { formatPlace, isTranslationMissing, localizeText } from './formatText';
 import {
   formatClockTime,
   formatDate,
@@ -20,6 +20,7 @@ export interface Formatters {
   lang: Lang;
   localize: (text: LocalizedText) => string;
   isTranslationMissing: (text: LocalizedText) => boolean;
+  formatPlace: (name: LocalizedText) => string;
   getDayOffset: (time: Timestamp) => number;
   formatClockTime: (time: Timestamp) => string;
   formatDate: (time: Timestamp) => string;
@@ -39,6 +40,7 @@ export function createFormatters(context: TimeContext): Formatters {
     lang,
     localize: text => localizeText(text, lang),
     isTranslationMissing: text => isTranslationMissing(text, lang),
+    formatPlace: name => formatPlace(localizeText(name, lang), lang),
     getDayOffset: time => getDayOffset(time, context),
     formatClockTime: time => formatClockTime(time, context),
     formatDate: time => formatDate(time, context),

@@ -10,7 +10,7 @@ export type ReflexPhase = 'before' | 'during' | 'after';
 
 export type HomeStackParamList = {
   Home: undefined;
-  Theme: { municipalityId: string; themeId: ThemeKey };
+  Theme: { municipalityId: string | null; themeId: ThemeKey };
 };
 
 export type TabParamList = {
@@ -22,6 +22,11 @@ export type TabParamList = {
 
 export type RootStackParamList = {
   Onboarding: undefined;
+  OnboardingBackgroundLocation: undefined;
+  OnboardingNotifications: undefined;
+  OnboardingManualChoice: {
+    reason: 'preferred' | 'locationRefused' | 'outsideArea' | 'positionUnknown';
+  };
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   MunicipalityPicker: undefined;
   /** The situation of a municipality other than the current one. */
@@ -30,9 +35,9 @@ export type RootStackParamList = {
   FollowPicker: undefined;
   /** Also in the Home stack, where it keeps the tab bar. */
   Theme: HomeStackParamList['Theme'];
-  Article: { municipalityId: string; articleId: string; phase?: ReflexPhase };
-  DocumentViewer: { title: string; url: string };
-  ImageViewer: { title: string; url: string; description?: string };
+  Article: { municipalityId: string | null; articleId: string; phase?: ReflexPhase };
+  DocumentViewer: { title: string; path: string };
+  ImageViewer: { title: string; path: string; description?: string };
   Settings: undefined;
   EmergencyKit: undefined;
   Sirens: undefined;

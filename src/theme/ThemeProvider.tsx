@@ -9,8 +9,8 @@ interface ThemeProviderProps {
 
 export function ThemeProvider({ appearance, children }: ThemeProviderProps): ReactElement {
   const systemScheme = useColorScheme();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale, width } = useWindowDimensions();
   const isDark = (appearance === 'system' ? systemScheme : appearance) === 'dark';
-  const theme = useMemo(() => createTheme(isDark, fontScale), [isDark, fontScale]);
+  const theme = useMemo(() => createTheme(isDark, fontScale, width), [isDark, fontScale, width]);
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }

@@ -72,7 +72,7 @@ export const LIGHT_COLORS = {
   success: '#047857',
   /** Content on a solid fill that does not change with the scheme. */
   onSolid: WHITE,
-  solidOverlay: 'rgba(0, 0, 0, 0.3)',
+  solidOverlay: 'rgba(0, 0, 0, 0.2)',
   scrim: 'rgba(15, 23, 42, 0.6)',
   transparent: 'transparent',
 };

@@ -11,6 +11,9 @@ import {
 import { createTypography, MAX_FONT_SCALE, type Typography } from './typography';
 
 const LARGE_TEXT_FONT_SCALE = 1.3;
+/** Window widths divided by the font scale. */
+const MIN_ROW_LAYOUT_WIDTH = 310;
+const MIN_REGULAR_WIDTH = 350;
 
 export interface Theme {
   isDark: boolean;
@@ -20,20 +23,24 @@ export interface Theme {
   fontScale: number;
   /** True when side-by-side content must stack to leave its text enough width. */
   isLargeText: boolean;
+  /** True when a row has no room for an icon, a title and a value together. */
+  isNarrow: boolean;
 }
 
-export function createTheme(isDark: boolean, fontScale: number): Theme {
+export function createTheme(isDark: boolean, fontScale: number, width: number): Theme {
+  const scaledWidth = width / fontScale;
   return {
     isDark,
     colors: isDark ? DARK_COLORS : LIGHT_COLORS,
     tones: isDark ? DARK_TONES : LIGHT_TONES,
     typography: createTypography(fontScale),
     fontScale: Math.min(fontScale, MAX_FONT_SCALE),
-    isLargeText: fontScale >= LARGE_TEXT_FONT_SCALE,
+    isLargeText: fontScale >= LARGE_TEXT_FONT_SCALE || scaledWidth < MIN_ROW_LAYOUT_WIDTH,
+    isNarrow: scaledWidth < MIN_REGULAR_WIDTH,
   };
 }
 
-export const ThemeContext = createContext(createTheme(false, 1));
+export const ThemeContext = createContext(createTheme(false, 1, MIN_REGULAR_WIDTH));
 
 export function useTheme(): Theme {
   return useContext(ThemeContext);

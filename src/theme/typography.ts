@@ -17,6 +17,7 @@ interface TextVariantStyle {
 }
 
 export type TextVariant =
+  | 'readout'
   | 'display'
   | 'title'
   | 'heading'
@@ -49,6 +50,7 @@ export function createTypography(fontScale: number): Typography {
 
   const { title, regular, semiBold } = FONT_FAMILIES;
   return {
+    readout: scaleStyle(semiBold, 44, 56, 1.1),
     display: { ...scaleStyle(title, 28, 36, 1.3), letterSpacing: -0.4 },
     title: { ...scaleStyle(title, 24, 32, 1.45), letterSpacing: -0.3 },
     heading: { ...scaleStyle(title, 18, 26, 1.8), letterSpacing: -0.2 },

@@ -7,7 +7,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { joinLabels } from '../../i18n/formatText';
-import { opacity, size, spacing, type ToneName, useTheme } from '../../theme';
+import { opacity, size, spacing, type TextVariant, type ToneName, useTheme } from '../../theme';
 import { AppText } from './AppText';
 import { Badge, type BadgeProps } from './Badge';
 import { Icon, type IconName } from './Icon';
@@ -16,6 +16,8 @@ import { Touchable } from './Touchable';
 
 export interface ListRowProps extends AccessibilityProps {
   title: string;
+  /** Defaults to `label` beside a subtitle, a tile or `leading`. */
+  titleVariant?: TextVariant;
   subtitle?: string;
   /** Decorative, and dropped under large text to leave the title its width. */
   icon?: IconName;
@@ -46,6 +48,7 @@ export function ListRow({
   icon,
   iconTone,
   leading,
+  titleVariant = subtitle || iconTone || leading ? 'label' : 'body',
   value,
   badge,
   onPress,
@@ -66,7 +69,7 @@ export function ListRow({
     <>
       {leading ?? (icon && !isLargeText && <RowIcon icon={icon} tone={iconTone} />)}
       <View style={styles.texts}>
-        <AppText variant={subtitle || iconTone || leading ? 'label' : 'bodyLarge'}>{title}</AppText>
+        <AppText variant={titleVariant}>{title}</AppText>
         {subtitle ? <AppText variant="secondary">{subtitle}</AppText> : null}
         {isLargeText && details}
         {children ? <View style={styles.children}>{children}</View> : null}

@@ -2,7 +2,6 @@ import vocabulary from '../../../../server/vocabulary/en.json';
 import type { fr } from '../fr';
 import { agent } from './agent';
 import { alerts } from './alerts';
-import { article } from './article';
 import { common } from './common';
 import { contacts } from './contacts';
 import { delivery } from './delivery';
@@ -16,12 +15,12 @@ import { preparedness } from './preparedness';
 import { privacy } from './privacy';
 import { recovery } from './recovery';
 import { reports } from './reports';
+import { risks } from './risks';
 import { settings } from './settings';
 
 export const en: typeof fr = {
   agent,
   alerts,
-  article,
   common,
   contacts,
   delivery,
@@ -35,6 +34,7 @@ export const en: typeof fr = {
   privacy,
   recovery,
   reports,
+  risks,
   settings,
   vocabulary,
 };

@@ -1,3 +1,39 @@
 import type { settings as fr } from '../fr/settings';
 
-export const settings: typeof fr = {};
+export const settings: typeof fr = {
+  title: 'Settings',
+  notifications: {
+    title: 'Alert me about',
+    blockedTitle: 'Notifications are off',
+    blockedMessage: 'Alerts only show inside the app.',
+    topic: {
+      crisis: 'Crisis events',
+      weather: 'Weather warnings',
+      forestFire: 'Forest-fire level',
+      technological: 'Technological events',
+    },
+  },
+  deliveryCheck: 'Will I be alerted?',
+  location: {
+    title: 'Location',
+    mode: { off: 'Off', foreground: 'While using', background: 'Background' },
+    description: {
+      off: 'You choose the municipality yourself.',
+      foreground: 'Vigie finds your municipality while the app is open.',
+      background: 'Vigie finds your municipality even when it is closed.',
+    },
+    refused: {
+      foreground: 'The phone does not let Vigie locate you.',
+      background: 'The phone does not allow background location.',
+    },
+    openPermissions: 'Change the permission',
+  },
+  general: 'General',
+  municipality: 'Municipality',
+  automatic: 'Automatic',
+  language: { title: 'Language', system: 'System', fr: 'Français', en: 'English' },
+  appearance: { title: 'Appearance', system: 'System', light: 'Light', dark: 'Dark' },
+  myReports: 'My reports',
+  privacy: 'Privacy',
+  agent: 'Agent sign-in',
+};

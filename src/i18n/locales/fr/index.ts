@@ -1,7 +1,6 @@
 import vocabulary from '../../../../server/vocabulary/fr.json';
 import { agent } from './agent';
 import { alerts } from './alerts';
-import { article } from './article';
 import { common } from './common';
 import { contacts } from './contacts';
 import { delivery } from './delivery';
@@ -15,12 +14,12 @@ import { preparedness } from './preparedness';
 import { privacy } from './privacy';
 import { recovery } from './recovery';
 import { reports } from './reports';
+import { risks } from './risks';
 import { settings } from './settings';
 
 export const fr = {
   agent,
   alerts,
-  article,
   common,
   contacts,
   delivery,
@@ -34,6 +33,7 @@ export const fr = {
   privacy,
   recovery,
   reports,
+  risks,
   settings,
   vocabulary,
 };

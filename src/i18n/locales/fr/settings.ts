@@ -1,1 +1,37 @@
-export const settings = {};
+export const settings = {
+  title: 'Réglages',
+  notifications: {
+    title: 'M’alerter pour',
+    blockedTitle: 'Les notifications sont désactivées',
+    blockedMessage: 'Les alertes ne s’affichent que dans l’app.',
+    topic: {
+      crisis: 'Événements de crise',
+      weather: 'Vigilance météo',
+      forestFire: 'Feux de forêt',
+      technological: 'Événements technologiques',
+    },
+  },
+  deliveryCheck: 'Serai-je alerté ?',
+  location: {
+    title: 'Localisation',
+    mode: { off: 'Jamais', foreground: 'App ouverte', background: 'Toujours' },
+    description: {
+      off: 'Vous choisissez vous-même la commune.',
+      foreground: 'Vigie trouve votre commune quand l’app est ouverte.',
+      background: 'Vigie trouve votre commune même app fermée.',
+    },
+    refused: {
+      foreground: 'Le téléphone n’autorise pas Vigie à vous localiser.',
+      background: 'Le téléphone n’autorise pas la localisation en arrière-plan.',
+    },
+    openPermissions: 'Modifier l’autorisation',
+  },
+  general: 'Général',
+  municipality: 'Commune',
+  automatic: 'Automatique',
+  language: { title: 'Langue', system: 'Système', fr: 'Français', en: 'English' },
+  appearance: { title: 'Apparence', system: 'Système', light: 'Claire', dark: 'Sombre' },
+  myReports: 'Mes signalements',
+  privacy: 'Confidentialité',
+  agent: 'Espace agent',
+};

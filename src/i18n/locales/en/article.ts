@@ -1,3 +1,0 @@
-import type { article as fr } from '../fr/article';
-
-export const article: typeof fr = {};

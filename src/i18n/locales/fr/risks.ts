@@ -1,0 +1,31 @@
+export const risks = {
+  here: 'Les risques ici',
+  inPlace: 'Les risques {{place}}',
+  riskCount_one: '{{count}} risque',
+  riskCount_other: '{{count}} risques',
+  articleCount_one: '{{count}} fiche',
+  articleCount_other: '{{count}} fiches',
+  general: {
+    title: 'Les fiches réflexes',
+    message: 'Les risques de la commune ne sont pas encore chargés. Ces fiches valent partout.',
+    count_one: '{{count}} fiche générale',
+    count_other: '{{count}} fiches générales',
+  },
+  empty: {
+    title: 'Aucun risque recensé',
+    message: 'La mairie n’a pas encore publié de fiche ici. Renseignez-vous auprès d’elle.',
+  },
+  openEvent: 'Événement en cours',
+  updatedOn: 'Mis à jour le {{date}}',
+  reflexSheet: 'Fiche réflexe',
+  availableOffline: 'Disponible hors ligne',
+  phase: { before: 'Avant', during: 'Pendant', after: 'Après' },
+  noAction: 'Pas de consigne particulière. Suivez celles des autorités.',
+  understand: 'Comprendre le risque',
+  notTranslated: 'Cette fiche n’est pas encore traduite.',
+  shareTitle: 'Fiche réflexe : {{title}}',
+  missing: {
+    title: 'Fiche indisponible',
+    message: 'Elle a été retirée, ou n’est pas encore téléchargée.',
+  },
+};

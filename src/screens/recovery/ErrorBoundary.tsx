@@ -1,0 +1,22 @@
+import { Component, type ReactNode } from 'react';
+import { RecoveryScreen } from './RecoveryScreen';
+
+interface ErrorBoundaryState {
+  hasError: boolean;
+}
+
+export class ErrorBoundary extends Component<{ children: ReactNode }, ErrorBoundaryState> {
+  state: ErrorBoundaryState = { hasError: false };
+
+  static getDerivedStateFromError(): ErrorBoundaryState {
+    return { hasError: true };
+  }
+
+  render(): ReactNode {
+    return this.state.hasError ? (
+      <RecoveryScreen onRestart={() => this.setState({ hasError: false })} />
+    ) : (
+      this.props.children
+    );
+  }
+}
