@@ -1,5 +1,7 @@
 //! Serves the built back office, a single-page application, at `/admin`.
 
+use std::io::ErrorKind::{InvalidFilename, InvalidInput};
+
 use axum::body::Body;
 use axum::extract::{Request, State};
 use axum::http::{StatusCode, header};
@@ -61,18 +63,22 @@ async fn serve_file(State(state): State<AppState>, mut request: Request) -> AppR
     let directory = &state.settings.admin_directory;
     let mut files = ServeDir::new(directory).append_index_html_on_directories(false);
     // The name of an asset contains the hash of its content. Any other path may be a page.
-    let (response, cache_control) = if request.uri().path().starts_with("/assets/") {
+    let (result, cache_control) = if request.uri().path().starts_with("/assets/") {
         (
-            files.try_call(request).await?,
+            files.try_call(request).await,
             "public, max-age=31536000, immutable",
         )
     } else {
         let index = ServeFile::new(directory.join("index.html"));
-        (files.fallback(index).try_call(request).await?, "no-cache")
+        (files.fallback(index).try_call(request).await, "no-cache")
     };
-    if response.status() == StatusCode::NOT_FOUND {
-        return Err(AppError::not_found("file in ADMIN_DIRECTORY"));
-    }
+    let response = match result {
+        Ok(response) if response.status() != StatusCode::NOT_FOUND => response,
+        Err(error) if !matches!(error.kind(), InvalidFilename | InvalidInput) => {
+            return Err(error.into());
+        }
+        _ => return Err(AppError::not_found("file in ADMIN_DIRECTORY")),
+    };
 
     let policy = build_content_security_policy(&state.settings);
     let headers = [
