@@ -28,7 +28,7 @@ use crate::state::AppState;
 const ISSUED_LINK_LIFETIME: TimeDelta = TimeDelta::days(3);
 const RESET_LINK_LIFETIME: TimeDelta = TimeDelta::hours(1);
 /// Limits the reset mails that a stranger can trigger for one account.
-const MAX_VALID_LINK_COUNT: u64 = 3;
+const MAX_RESET_LINK_COUNT: u64 = 3;
 
 /// Creates a link, and mails it if possible. `issuer` is `None` for a self-service reset.
 pub async fn issue_password_link(
@@ -71,8 +71,10 @@ pub async fn enqueue_password_reset(state: &AppState, identifier: &str) -> AppRe
         .one(&transaction)
         .await?;
     if let Some(account) = account {
-        let links = find_valid_tokens().filter(password_token::Column::AccountId.eq(account.id));
-        if links.count(&transaction).await? < MAX_VALID_LINK_COUNT {
+        let links = find_valid_tokens()
+            .filter(password_token::Column::AccountId.eq(account.id))
+            .filter(password_token::Column::IssuerId.is_null());
+        if links.count(&transaction).await? < MAX_RESET_LINK_COUNT {
             issue_password_link(&transaction, &state.settings, account, None).await?;
         }
     }

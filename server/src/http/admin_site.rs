@@ -1,6 +1,6 @@
 //! Serves the built back office, a single-page application, at `/admin`.
 
-use std::io::ErrorKind::{InvalidFilename, InvalidInput};
+use std::io::ErrorKind;
 
 use axum::body::Body;
 use axum::extract::{Request, State};
@@ -20,6 +20,12 @@ use crate::settings::Settings;
 use crate::state::AppState;
 
 const BASE_PATH: &str = "/admin";
+const MISSING_FILE_ERRORS: [ErrorKind; 4] = [
+    ErrorKind::NotFound,
+    ErrorKind::NotADirectory,
+    ErrorKind::InvalidFilename,
+    ErrorKind::InvalidInput,
+];
 
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
@@ -74,7 +80,7 @@ async fn serve_file(State(state): State<AppState>, mut request: Request) -> AppR
     };
     let response = match result {
         Ok(response) if response.status() != StatusCode::NOT_FOUND => response,
-        Err(error) if !matches!(error.kind(), InvalidFilename | InvalidInput) => {
+        Err(error) if !MISSING_FILE_ERRORS.contains(&error.kind()) => {
             return Err(error.into());
         }
         _ => return Err(AppError::not_found("file in ADMIN_DIRECTORY")),
