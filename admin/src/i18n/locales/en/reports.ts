@@ -1,0 +1,41 @@
+import type { reportsMessages as fr } from '../fr/reports';
+
+export const reportsMessages: typeof fr = {
+  reports: {
+    description: 'What residents have seen. Nothing is public until you accept it.',
+    fileName: 'reports-{{id}}.csv',
+    enabled: 'Reporting open',
+    disabled: 'Reporting closed',
+    nowEnabled: 'Residents can send reports',
+    nowDisabled: 'Residents can no longer send reports',
+    report: 'Report',
+    marker: 'Report: {{text}}',
+    received: 'Received',
+    times: 'Seen {{seen}} · received {{received}}',
+    noNote: 'No note',
+    photo: 'Photo of the report, opens at full size',
+    nearby_one: '{{count}} other within 200 m',
+    nearby_other: '{{count}} others within 200 m',
+    review: 'Review',
+    view: 'View',
+    publicOnceAccepted: 'Once accepted, it appears on the public map with its photo and note.',
+    decision: '{{status}} by {{reviewer}} {{time}}',
+    accept: 'Accept',
+    accepted: 'The report is accepted',
+    reject: { action: 'Reject', title: 'Reject the report', success: 'The report is rejected' },
+    withdraw: {
+      action: 'Withdraw from the map',
+      title: 'Withdraw the report',
+      success: 'The report is withdrawn',
+    },
+    reason: 'Reason',
+    reasonDescription: 'Its author will read the reason in the app.',
+    presetReasons: {
+      duplicate: 'Already reported',
+      unconfirmed: 'Not confirmed on site',
+      resolved: 'Situation resolved',
+      unrelated: 'Not related to a major risk',
+    },
+    empty: { title: 'No report to review', description: 'New reports appear here as they arrive.' },
+  },
+};

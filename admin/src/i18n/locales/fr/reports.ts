@@ -1,0 +1,47 @@
+export const reportsMessages = {
+  reports: {
+    description: 'Ce que les habitants ont vu. Rien n’est public avant votre validation.',
+    fileName: 'signalements-{{id}}.csv',
+    enabled: 'Signalements ouverts',
+    disabled: 'Signalements fermés',
+    nowEnabled: 'Les habitants peuvent envoyer des signalements',
+    nowDisabled: 'Les habitants ne peuvent plus envoyer de signalements',
+    report: 'Signalement',
+    marker: 'Signalement : {{text}}',
+    received: 'Reçu',
+    times: 'Vu {{seen}} · reçu {{received}}',
+    noNote: 'Sans commentaire',
+    photo: 'Photo du signalement, à ouvrir en grand',
+    nearby_one: '{{count}} autre à moins de 200 m',
+    nearby_other: '{{count}} autres à moins de 200 m',
+    review: 'Examiner',
+    view: 'Voir',
+    publicOnceAccepted:
+      'Une fois accepté, il apparaît sur la carte publique avec sa photo et son commentaire.',
+    decision: '{{status}} par {{reviewer}} {{time}}',
+    accept: 'Accepter',
+    accepted: 'Le signalement est accepté',
+    reject: {
+      action: 'Refuser',
+      title: 'Refuser le signalement',
+      success: 'Le signalement est refusé',
+    },
+    withdraw: {
+      action: 'Retirer de la carte',
+      title: 'Retirer le signalement',
+      success: 'Le signalement est retiré',
+    },
+    reason: 'Motif',
+    reasonDescription: 'Son auteur lira le motif dans l’application.',
+    presetReasons: {
+      duplicate: 'Déjà signalé',
+      unconfirmed: 'Non confirmé sur place',
+      resolved: 'Situation résolue',
+      unrelated: 'Sans lien avec un risque majeur',
+    },
+    empty: {
+      title: 'Aucun signalement à valider',
+      description: 'Les nouveaux signalements apparaissent ici dès leur arrivée.',
+    },
+  },
+};

@@ -1,0 +1,50 @@
+import { mdiEye } from '@mdi/js';
+import { Fragment, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useNavigate } from 'react-router';
+import { getCategorySymbol } from '../../components/alerts/symbols';
+import { Pin, ZoneCircle } from '../../components/map/Markers';
+import { MunicipalityMap } from '../../components/map/MunicipalityMap';
+import { ShelterPin } from '../../components/map/ShelterPin';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useSituation } from '../../hooks/useSituation';
+
+export function SituationMap(): ReactElement {
+  const { t } = useTranslation();
+  const { formatEventTitle } = useFormatters();
+  const navigate = useNavigate();
+  const { openEvents, reports, shelters } = useSituation();
+
+  return (
+    <MunicipalityMap className="min-h-80 md:min-h-132" marginRatio={0.25}>
+      {reports.map(report => (
+        <Pin
+          key={report.id}
+          position={report}
+          icon={mdiEye}
+          label={t('reports.marker', {
+            text: report.note ?? t(`vocabulary.reportTheme.${report.themeId}`),
+          })}
+        />
+      ))}
+      {shelters
+        .filter(shelter => shelter.status !== 'closed')
+        .map(shelter => (
+          <ShelterPin key={shelter.id} shelter={shelter} />
+        ))}
+      {openEvents.map(event => (
+        <Fragment key={event.id}>
+          {event.radiusMeters !== null && (
+            <ZoneCircle center={event} radiusMeters={event.radiusMeters} />
+          )}
+          <Pin
+            position={event}
+            {...getCategorySymbol(event.category)}
+            label={formatEventTitle(event)}
+            onClick={() => void navigate(`events#${event.id}`)}
+          />
+        </Fragment>
+      ))}
+    </MunicipalityMap>
+  );
+}
