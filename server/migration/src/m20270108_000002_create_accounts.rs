@@ -62,6 +62,7 @@ CREATE INDEX ON outgoing_mail (next_attempt_at);
 
 CREATE TABLE report_digest (
     municipality_id text PRIMARY KEY REFERENCES municipality,
+    last_received_at timestamptz NOT NULL,
     enqueued_at timestamptz NOT NULL
 );
 ";

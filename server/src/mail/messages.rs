@@ -50,6 +50,27 @@ pub async fn enqueue_crisis_level_mail(
     enqueue_staff_mail(db, &municipality.id, content).await
 }
 
+pub async fn enqueue_report_digest_mail(
+    db: &impl ConnectionTrait,
+    settings: &Settings,
+    municipality: &municipality::Model,
+    pending_count: i64,
+) -> AppResult<()> {
+    let text = LocalizedText::from_fn(|lang| {
+        let label = match pending_count {
+            1 => lang.select("signalement à valider", "report to review"),
+            _ => lang.select("signalements à valider", "reports to review"),
+        };
+        format!("{pending_count} {label} – {}", municipality.name_fr)
+    });
+    let content = MailContent {
+        subject: text.fr.clone(),
+        text,
+        url: format!("{}/admin/", settings.public_url),
+    };
+    enqueue_staff_mail(db, &municipality.id, content).await
+}
+
 /// Mails the password link `url` to `account`. Returns false if there is no way to mail it.
 pub async fn enqueue_password_link_mail(
     db: &impl ConnectionTrait,
