@@ -44,6 +44,16 @@ export class FakeRouter {
     };
   }
 
+  /** Delays one matching request, so that a later one can overtake it. */
+  delayNextRequest(method: string, path: string): () => void {
+    let release: (value: undefined) => void;
+    const removeRoute = this.addRoute(method, path, () => {
+      removeRoute();
+      return new Promise<undefined>(resolve => (release = resolve));
+    });
+    return () => release(undefined);
+  }
+
   getRequests(method: string, path: string): Request[] {
     const pattern = compilePath(path);
     return this.requests.filter(
