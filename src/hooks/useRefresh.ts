@@ -1,23 +1,10 @@
-import { useCallback, useState } from 'react';
 import { useRuntime } from './useRuntime';
 
-interface Refresh {
-  isRefreshing: boolean;
-  refresh: () => void;
-}
-
-/** For pull to refresh and retry buttons. A failure shows in the situation and the content. */
-export function useRefresh(municipalityId: string | null): Refresh {
+/** For pull to refresh and retry. It never rejects: a failure shows in the situation and content. */
+export function useRefresh(municipalityId: string | null): () => Promise<unknown> {
   const { content, delivery, snapshots } = useRuntime();
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  const refresh = useCallback(() => {
-    setIsRefreshing(true);
+  return () => {
     delivery.requestSync();
-    void Promise.allSettled([snapshots.refreshAll(), content.refreshContent(municipalityId)]).then(
-      () => setIsRefreshing(false),
-    );
-  }, [content, delivery, snapshots, municipalityId]);
-
-  return { isRefreshing, refresh };
+    return Promise.allSettled([snapshots.refreshAll(), content.refreshContent(municipalityId)]);
+  };
 }

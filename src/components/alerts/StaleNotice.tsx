@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { usePendingAction } from '../../hooks/usePendingAction';
 import { useRefresh } from '../../hooks/useRefresh';
 import { useFreshness } from '../../hooks/useSituation';
 import { useFormatters } from '../../i18n/useFormatters';
@@ -10,7 +11,7 @@ export function StaleNotice({ municipalityId }: { municipalityId: string }): Rea
   const { t } = useTranslation();
   const { formatTimePhrase } = useFormatters();
   const { isStale, isOnline, confirmedAt } = useFreshness(municipalityId);
-  const { refresh } = useRefresh(municipalityId);
+  const [isRefreshing, refresh] = usePendingAction(useRefresh(municipalityId));
   if (!isStale || confirmedAt === null) {
     return null;
   }
@@ -20,7 +21,7 @@ export function StaleNotice({ municipalityId }: { municipalityId: string }): Rea
       icon={isOnline ? 'clock-alert-outline' : 'cloud-off-outline'}
       title={t('alerts.staleTitle')}
       message={t('common.lastUpdated', { time: formatTimePhrase('at', confirmedAt) })}
-      action={{ label: t('common.retry'), onPress: refresh }}
+      action={{ label: t(isRefreshing ? 'common.loading' : 'common.retry'), onPress: refresh }}
     />
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { usePendingAction } from '../../hooks/usePendingAction';
 import { useRefresh } from '../../hooks/useRefresh';
 import { useSituation } from '../../hooks/useSituation';
 import { useFormatters } from '../../i18n/useFormatters';
@@ -27,7 +28,7 @@ function StaleStatus({
 }: MapStatusCardProps & { confirmedAt: string | null }): ReactElement {
   const { t } = useTranslation();
   const { formatTimePhrase } = useFormatters();
-  const { isRefreshing, refresh } = useRefresh(municipalityId);
+  const [isRefreshing, refresh] = usePendingAction(useRefresh(municipalityId));
   return (
     <>
       <ListRow
