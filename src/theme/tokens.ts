@@ -18,6 +18,8 @@ export const size = {
   emptyStateIcon: 96,
   illustration: 276,
   heroCard: 148,
+  pinMap: 280,
+  reviewMap: 200,
   indicatorWidth: 40,
   indicatorHeight: 4,
   toggleWidth: 50,
@@ -26,7 +28,7 @@ export const size = {
 
 export const logoSize = { sm: 38, md: 64, lg: 104 } as const;
 
-export const aspectRatio = { photo: 3 / 2 } as const;
+export const aspectRatio = { photo: 3 / 2, reportPhoto: 16 / 9 } as const;
 
 export const opacity = { pressed: 0.6, disabled: 0.4 } as const;
 

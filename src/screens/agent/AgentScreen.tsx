@@ -1,0 +1,87 @@
+import { type ReactElement, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Role } from '../../api/schema';
+import { AgentScopeContext } from '../../components/agent/AgentScope';
+import { SignOutButton } from '../../components/agent/SignOutButton';
+import { EmptyState, Header, Screen, SkeletonList } from '../../components/common';
+import { useMunicipality } from '../../hooks/useMunicipality';
+import { useAppSelector } from '../../hooks/useStore';
+import { useFormatters } from '../../i18n/useFormatters';
+import { AgentStack } from '../../navigation/agentRoutes';
+import type { RootScreenProps } from '../../navigation/routes';
+import { useStackOptions } from '../../navigation/screenOptions';
+import { selectCurrentMunicipalityId } from '../../store/selectors';
+import { AgentHomeScreen } from './AgentHomeScreen';
+import { EventEditorScreen } from './EventEditorScreen';
+import { EventUpdateScreen } from './EventUpdateScreen';
+import { ReviewScreen } from './ReviewScreen';
+import { SignInScreen } from './SignInScreen';
+
+interface AgentNavigatorProps {
+  role: Role;
+  initialMunicipalityId: string;
+}
+
+function AgentNavigator({ role, initialMunicipalityId }: AgentNavigatorProps): ReactElement {
+  const { localize } = useFormatters();
+  const screenOptions = useStackOptions();
+  // Fixed for the visit: an admin who crosses a boundary must not publish in the next municipality.
+  const [municipalityId] = useState(initialMunicipalityId);
+  const municipality = useMunicipality(municipalityId);
+  const municipalityName = municipality ? localize(municipality.name) : municipalityId;
+  const scope = useMemo(
+    () => ({ role, municipalityId, municipalityName }),
+    [role, municipalityId, municipalityName],
+  );
+
+  return (
+    <AgentScopeContext value={scope}>
+      <AgentStack.Navigator screenOptions={screenOptions}>
+        <AgentStack.Screen
+          name="AgentHome"
+          component={AgentHomeScreen}
+          initialParams={{ tab: 'reports' }}
+        />
+        <AgentStack.Screen name="Review" component={ReviewScreen} />
+        <AgentStack.Screen name="EventEditor" component={EventEditorScreen} />
+        <AgentStack.Screen name="EventUpdate" component={EventUpdateScreen} />
+      </AgentStack.Navigator>
+    </AgentScopeContext>
+  );
+}
+
+/** The staff screens while a session lasts, and the sign-in form otherwise. */
+export function AgentScreen({ navigation }: RootScreenProps<'Agent'>): ReactElement {
+  const { t } = useTranslation();
+  const sessionStatus = useAppSelector(state => state.agent.sessionStatus);
+  const account = useAppSelector(state => state.agent.account);
+  const currentMunicipalityId = useAppSelector(selectCurrentMunicipalityId);
+  const municipalityId = account?.municipalityId ?? currentMunicipalityId;
+
+  if (sessionStatus === 'loading') {
+    return (
+      <Screen header={<Header title={t('agent.title')} />}>
+        <SkeletonList />
+      </Screen>
+    );
+  }
+  if (account === null) {
+    return <SignInScreen isSessionExpired={sessionStatus === 'expired'} />;
+  }
+  if (municipalityId === null) {
+    return (
+      <Screen header={<Header title={t('agent.title')} actions={<SignOutButton />} />}>
+        <EmptyState
+          icon="map-marker-question"
+          title={t('agent.noMunicipality.title')}
+          message={t('agent.noMunicipality.message')}
+          action={{
+            label: t('agent.noMunicipality.choose'),
+            onPress: () => navigation.navigate('MunicipalityPicker'),
+          }}
+        />
+      </Screen>
+    );
+  }
+  return <AgentNavigator role={account.role} initialMunicipalityId={municipalityId} />;
+}
