@@ -9,7 +9,7 @@ use tokio_cron_scheduler::{JobScheduler, JobSchedulerError};
 
 use crate::error::{AppError, AppResult};
 use crate::state::AppState;
-use crate::{accounts, devices, files, mail, notifications, reports, snapshots, statistics};
+use crate::{accounts, delivery, devices, files, mail, reports, statistics};
 
 /// Ends a run that is blocked on a dead connection, so that the next one can start.
 const RUN_TIMEOUT: Duration = Duration::from_mins(5);
@@ -56,12 +56,11 @@ impl Job {
 pub fn list_jobs() -> impl Iterator<Item = Job> {
     [
         accounts::jobs(),
+        delivery::jobs(),
         devices::jobs(),
         files::jobs(),
         mail::jobs(),
-        notifications::jobs(),
         reports::jobs(),
-        snapshots::jobs(),
         statistics::jobs(),
     ]
     .into_iter()

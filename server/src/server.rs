@@ -10,7 +10,7 @@ use crate::http::listener::{accept_connections, bind_listener};
 use crate::http::router::build_router;
 use crate::settings::Settings;
 use crate::state::AppState;
-use crate::{files, jobs, mail, snapshots, telemetry};
+use crate::{delivery, files, jobs, mail, telemetry};
 
 /// A replica that accepts connections until `state.shutdown` is cancelled.
 pub struct Server {
@@ -24,7 +24,7 @@ impl Server {
         mail::validate_settings(&settings)?;
         let state = AppState::connect(settings).await?;
         files::prepare_storage(&state).await?;
-        snapshots::start(&state).await?;
+        delivery::start(&state).await?;
 
         let listener = bind_listener(state.settings.bind_address)?;
         let address = listener.local_addr()?;

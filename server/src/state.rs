@@ -3,17 +3,18 @@ use std::sync::Arc;
 
 use sea_orm::DatabaseConnection;
 use tokio_util::sync::CancellationToken;
+use uuid::Uuid;
 
 use crate::accounts::CredentialThrottle;
 use crate::common::rate_limiter::RateLimiter;
 use crate::content::ContentCache;
 use crate::database;
+use crate::delivery::AlertState;
 use crate::devices::DeviceState;
 use crate::error::AppResult;
 use crate::files::{FileStorage, ImageWorkers};
 use crate::reports::build_address_limiter;
 use crate::settings::Settings;
-use crate::snapshots::AlertState;
 
 /// A reference-counted handle to what the handlers, jobs and commands of one process share.
 #[derive(Clone)]
@@ -22,6 +23,8 @@ pub struct AppState(Arc<SharedState>);
 pub struct SharedState {
     pub db: DatabaseConnection,
     pub settings: Settings,
+    /// Identifies this process among the replicas.
+    pub replica_id: Uuid,
     /// Cancelled on shutdown. Streams and background tasks must end when it is.
     pub shutdown: CancellationToken,
     pub credential_throttle: CredentialThrottle,
@@ -41,8 +44,9 @@ impl AppState {
         Ok(Self(Arc::new(SharedState {
             db,
             credential_throttle: CredentialThrottle::default(),
+            replica_id: Uuid::new_v4(),
             shutdown: CancellationToken::new(),
-            alerts: AlertState::new(&settings),
+            alerts: AlertState::default(),
             content_cache: ContentCache::default(),
             files: FileStorage::new(settings.upload_directory.clone()),
             image_workers: ImageWorkers::default(),

@@ -55,7 +55,7 @@ CREATE TABLE event (
     lat double precision NOT NULL CHECK (lat BETWEEN -90 AND 90),
     lng double precision NOT NULL CHECK (lng BETWEEN -180 AND 180),
     radius_meters integer CHECK (radius_meters > 0),
-    article_id text,
+    article_id text REFERENCES article (id) ON DELETE SET NULL,
     is_exercise boolean NOT NULL,
     started_at timestamptz NOT NULL,
     updated_at timestamptz NOT NULL,

@@ -10,7 +10,7 @@ use sea_orm::{
 use crate::accounts::Staff;
 use crate::audit_log::{AuditRecord, record_action};
 use crate::common::localized_text::LocalizedText;
-use crate::error::{AppError, AppResult, ErrorCode};
+use crate::error::AppResult;
 use crate::territory::find_municipality;
 
 /// Begins a transaction and increments the content revision, which invalidates every replica's
@@ -32,15 +32,6 @@ pub async fn begin_municipality_change(
 ) -> AppResult<DatabaseTransaction> {
     find_municipality(db, municipality_id).await?;
     begin_content_change(db).await
-}
-
-/// Returns the version to store, unless someone saved since the editor loaded `request_version`.
-pub fn get_next_version(stored_version: i32, request_version: i32) -> AppResult<i32> {
-    if request_version != stored_version {
-        let detail = format!("the stored version is {stored_version}, not {request_version}");
-        return Err(AppError::new(ErrorCode::VersionConflict, detail));
-    }
-    Ok(stored_version + 1)
 }
 
 /// Content is real even when it is edited during an exercise.

@@ -1,9 +1,7 @@
 //! Crisis levels, exercises and the reporting switch.
 
-use utoipa_axum::router::OpenApiRouter;
+mod routes;
+mod service;
+mod types;
 
-use crate::state::AppState;
-
-pub fn routes() -> OpenApiRouter<AppState> {
-    OpenApiRouter::new()
-}
+pub use routes::routes;

@@ -60,11 +60,15 @@ impl DeviceCredentials {
 
     pub fn verify_secret(&self, device: &device::Model) -> AppResult<()> {
         if device.secret_hash != self.secret_hash {
-            let detail = "the bearer token is not the secret of this device";
-            return Err(AppError::new(ErrorCode::Unauthorized, detail));
+            return Err(build_wrong_secret_error());
         }
         Ok(())
     }
+}
+
+pub fn build_wrong_secret_error() -> AppError {
+    let detail = "the bearer token is not the secret of this device";
+    AppError::new(ErrorCode::Unauthorized, detail)
 }
 
 pub fn build_unknown_device_error() -> AppError {

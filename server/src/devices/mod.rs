@@ -2,21 +2,19 @@
 
 mod authentication;
 mod retention;
+mod routes;
+mod service;
 mod state;
-
-use utoipa_axum::router::OpenApiRouter;
+mod types;
 
 use crate::jobs::Job;
-use crate::state::AppState;
 
 pub use authentication::{
     AuthenticatedDevice, DeviceCredentials, build_unknown_device_error, is_device_secret,
 };
+pub use routes::routes;
+pub use service::save_test_notification;
 pub use state::DeviceState;
-
-pub fn routes() -> OpenApiRouter<AppState> {
-    OpenApiRouter::new()
-}
 
 pub fn jobs() -> Vec<Job> {
     vec![

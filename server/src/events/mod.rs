@@ -1,9 +1,14 @@
 //! Events and their updates.
 
-use utoipa_axum::router::OpenApiRouter;
+mod queries;
+mod routes;
+mod service;
+mod store;
+mod types;
+mod validation;
 
-use crate::state::AppState;
-
-pub fn routes() -> OpenApiRouter<AppState> {
-    OpenApiRouter::new()
-}
+pub use queries::{CLOSED_EVENT_LIFETIME, attach_updates, list_open_events, list_public_events};
+pub use routes::routes;
+pub use store::{EventChange, save_event_changes};
+pub use types::{Event, EventStatus, EventUpdate};
+pub use validation::validate_position;

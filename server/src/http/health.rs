@@ -4,7 +4,6 @@ use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 
 use crate::error::{AppError, AppResult};
-use crate::snapshots;
 use crate::state::AppState;
 
 pub fn memory_routes() -> OpenApiRouter<AppState> {
@@ -22,7 +21,7 @@ async fn check_liveness() -> StatusCode {
 /// Succeeds while this replica can confirm its snapshots against PostgreSQL.
 #[utoipa::path(get, path = "/health/ready", responses((status = 204)))]
 async fn check_readiness(State(state): State<AppState>) -> AppResult<StatusCode> {
-    if snapshots::is_ready(&state) {
+    if state.alerts.is_confirmed() {
         Ok(StatusCode::NO_CONTENT)
     } else {
         Err(AppError::unavailable("the snapshots are not confirmed"))

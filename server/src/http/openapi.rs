@@ -9,17 +9,18 @@ use utoipa::openapi::{Content, OpenApi, Ref, ResponseBuilder};
 
 use crate::accounts::SESSION_COOKIE_NAME;
 use crate::common::timestamp::Timestamp;
+use crate::delivery::Heartbeat;
 use crate::error::Problem;
 
 const STAFF_TOKEN: &str = "staffToken";
 const STAFF_COOKIE: &str = "staffCookie";
 const DEVICE_SECRET: &str = "deviceSecret";
 
-// utoipa collects the schemas of bodies, but not those that only query parameters use.
+// utoipa collects the schemas of bodies, but not those that only query parameters or streams use.
 #[derive(utoipa::OpenApi)]
 #[openapi(
     info(title = "Vigie API"),
-    components(schemas(Lang, Problem, Timestamp))
+    components(schemas(Heartbeat, Lang, Problem, Timestamp))
 )]
 struct BaseDocument;
 

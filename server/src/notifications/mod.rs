@@ -1,18 +1,23 @@
-//! Notification rules and delivery.
+//! Which changes notify, in what words, and which devices receive them.
 
-use utoipa_axum::router::OpenApiRouter;
+mod audience;
+mod content;
+mod preview;
+mod routes;
+mod rules;
+mod service;
+mod subject;
+mod types;
+mod wording;
 
-use crate::jobs::Job;
-use crate::state::AppState;
-
-pub fn routes() -> OpenApiRouter<AppState> {
-    OpenApiRouter::new()
-}
-
-pub fn memory_routes() -> OpenApiRouter<AppState> {
-    OpenApiRouter::new()
-}
-
-pub fn jobs() -> Vec<Job> {
-    Vec::new()
-}
+pub use audience::Audience;
+pub use content::NotificationContent;
+pub use preview::{build_preview, build_previews, count_notified_devices};
+pub use routes::{memory_routes, routes};
+pub use rules::{EventTrigger, is_in_crisis};
+pub use service::{
+    SentNotification, apply_event_rules, apply_warning_rules, list_current_notifications,
+};
+pub use subject::{Subject, SubjectId};
+pub use types::NotificationPreview;
+pub use wording::format_warning_headline;

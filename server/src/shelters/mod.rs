@@ -1,9 +1,9 @@
 //! Shelters.
 
-use utoipa_axum::router::OpenApiRouter;
+mod routes;
+mod service;
+mod types;
 
-use crate::state::AppState;
-
-pub fn routes() -> OpenApiRouter<AppState> {
-    OpenApiRouter::new()
-}
+pub use routes::routes;
+pub use service::{close_exercise_shelters, list_shelters};
+pub use types::Shelter;

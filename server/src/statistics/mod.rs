@@ -1,14 +1,16 @@
 //! Device and report counts.
 
-use utoipa_axum::router::OpenApiRouter;
+mod routes;
+mod service;
 
 use crate::jobs::Job;
-use crate::state::AppState;
 
-pub fn routes() -> OpenApiRouter<AppState> {
-    OpenApiRouter::new()
-}
+pub use routes::routes;
 
 pub fn jobs() -> Vec<Job> {
-    Vec::new()
+    vec![Job::new(
+        "save_stream_counts",
+        "3/5 * * * * *",
+        service::save_stream_counts,
+    )]
 }

@@ -1,9 +1,10 @@
 //! Weather and forest-fire warnings.
 
-use utoipa_axum::router::OpenApiRouter;
+mod routes;
+mod service;
+mod store;
+mod types;
 
-use crate::state::AppState;
-
-pub fn routes() -> OpenApiRouter<AppState> {
-    OpenApiRouter::new()
-}
+pub use routes::routes;
+pub use store::{find_highest_by_series, list_unexpired_warnings, save_warnings};
+pub use types::Warning;

@@ -5,6 +5,7 @@ mod audit_log;
 mod cap;
 mod content;
 mod crisis;
+mod delivery;
 mod devices;
 mod events;
 mod files;

@@ -12,7 +12,8 @@ use crate::accounts::Staff;
 use crate::audit_log::format_summary;
 use crate::common::localized_text::LocalizedText;
 use crate::common::text::{DESCRIPTION, TITLE};
-use crate::content::change::{get_next_version, record_content_action};
+use crate::common::version::get_next_version;
+use crate::content::change::record_content_action;
 use crate::content::ordering::{ReorderRequest, check_list_capacity, record_reorder, store_order};
 use crate::error::{AppError, AppResult};
 

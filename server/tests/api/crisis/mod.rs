@@ -1,1 +1,2 @@
-
+mod exercises;
+mod levels;

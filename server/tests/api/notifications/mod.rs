@@ -1,1 +1,4 @@
-
+mod content;
+mod previews;
+mod streams;
+mod test_notification;

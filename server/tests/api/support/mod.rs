@@ -1,16 +1,22 @@
+mod alerts;
 mod app;
 mod cli;
 mod client;
 mod database;
+mod device;
+mod event_stream;
 mod process;
 mod territory;
 
 use std::time::Duration;
 
+pub use alerts::*;
 pub use app::*;
 pub use cli::*;
 pub use client::*;
 pub use database::*;
+pub use device::*;
+pub use event_stream::*;
 pub use process::*;
 pub use territory::*;
 

@@ -1,1 +1,3 @@
-
+mod notifications;
+mod publication;
+mod series;
