@@ -1,0 +1,74 @@
+import { createDemoContent } from '../../dev/demo/content';
+import { BERRE, SALON } from '../../dev/demo/municipalities';
+import { publishEvent } from '../../dev/demo/staffActions';
+import { getButton, getHeading, openTab, scrollToTop } from '../app/residentActions';
+import { definePhoneScenario } from '../support/screenshots';
+
+definePhoneScenario(
+  'Theme and Article',
+  async ({ staff, openPhone, selectText, captureScreen }) => {
+    await createDemoContent(staff, BERRE.id);
+    await publishEvent(staff, BERRE);
+    const phone = await openPhone({ municipalityId: BERRE.id });
+    await getButton(phone, /^Technologi.*\d/).click();
+    await captureScreen(phone, 'theme');
+    await getButton(phone, selectText('Accident industriel', 'Industrial accident')).click();
+    await captureScreen(phone, 'article');
+
+    await phone.openDeepLink(`vigie://municipalities/${BERRE.id}/articles/flood`);
+    await phone.page.locator('img').waitFor();
+    await scrollToTop(getHeading(phone, selectText('Comprendre le risque', 'Understand the risk')));
+    await captureScreen(phone, 'article-body');
+
+    await phone.openDeepLink(`vigie://municipalities/${BERRE.id}/articles/removed`);
+    await getButton(phone, selectText('Réessayer', 'Retry')).waitFor();
+    await captureScreen(phone, 'article-missing');
+  },
+);
+
+definePhoneScenario(
+  'Info and Contacts',
+  async ({ staff, openPhone, selectText, captureScreen }) => {
+    await createDemoContent(staff, SALON.id);
+    const phone = await openPhone({ locationMode: 'foreground', position: SALON.position });
+    const closeButton = getButton(phone, selectText('Fermer', /^Close$/));
+    await openTab(phone, 'Contacts');
+    await getButton(phone, '04 65 71 10 00').waitFor();
+    await captureScreen(phone, 'contacts');
+
+    await openTab(phone, 'Info');
+    await phone.page.locator('img').nth(1).waitFor();
+    await captureScreen(phone, 'info');
+    await getButton(phone, selectText('Zones inondables', 'Flood zones')).click();
+    await getButton(phone, selectText('Réduire', 'Zoom out')).waitFor();
+    await captureScreen(phone, 'info-image');
+    await closeButton.click();
+
+    await phone.setOnline(false);
+    await getButton(phone, selectText('Réessayer', 'Retry')).waitFor();
+    await captureScreen(phone, 'info-offline');
+    await getButton(phone, selectText('Ouvrir le document', 'Open the document')).click();
+    await getHeading(phone, selectText('Document indisponible', 'Document unavailable')).waitFor();
+    await captureScreen(phone, 'info-document-offline');
+    await phone.setOnline(true);
+    await phone.page.getByTestId('pdf').waitFor();
+    await captureScreen(phone, 'info-document');
+  },
+);
+
+definePhoneScenario(
+  'Info and Contacts without content',
+  async ({ openPhone, selectText, captureScreen }) => {
+    const phone = await openPhone({ municipalityId: SALON.id, isOnline: false });
+    await openTab(phone, 'Contacts');
+    await captureScreen(phone, 'contacts-error');
+    await openTab(phone, 'Info');
+    await captureScreen(phone, 'info-error');
+
+    await phone.setOnline(true);
+    await getHeading(phone, selectText('Aucune information', 'No information')).waitFor();
+    await captureScreen(phone, 'info-empty');
+    await openTab(phone, 'Contacts');
+    await captureScreen(phone, 'contacts-empty');
+  },
+);

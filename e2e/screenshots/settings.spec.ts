@@ -1,0 +1,59 @@
+import { SALON } from '../../dev/demo/municipalities';
+import { getButton, getHeading, scrollToTop } from '../app/residentActions';
+import { definePhoneScenario } from '../support/screenshots';
+
+definePhoneScenario('Onboarding', async ({ openPhone, selectText, captureScreen }) => {
+  const phone = await openPhone();
+  for (const [name, label] of [
+    ['welcome', selectText('Autoriser pendant', 'Allow while using')],
+    ['background', selectText('Autoriser en arrière-plan', 'Allow in background')],
+    ['notifications', selectText('Activer les notifications', 'Enable notifications')],
+  ]) {
+    await getButton(phone, label).waitFor();
+    await captureScreen(phone, `onboarding-${name}`);
+    await getButton(phone, label).click();
+  }
+  await getButton(phone, 'Alleins').waitFor();
+  await captureScreen(phone, 'onboarding-manual-choice');
+});
+
+definePhoneScenario('Settings', async ({ openPhone, selectText, captureScreen }) => {
+  const phone = await openPhone({ municipalityId: SALON.id });
+  await phone.terminateApp();
+  await phone.setPermissions({ notificationPermission: 'blocked', locationPermission: 'denied' });
+  await phone.launchApp();
+  await getButton(phone, selectText('Réglages', 'Settings')).click();
+  await captureScreen(phone, 'settings');
+
+  await phone.page.getByRole('radio').nth(1).click();
+  await scrollToTop(getHeading(phone, selectText('Localisation', 'Location')));
+  await captureScreen(phone, 'settings-location-refused');
+  await getButton(phone, selectText('Langue', 'Language')).click();
+  await captureScreen(phone, 'settings-language');
+});
+
+definePhoneScenario('Preparedness', async ({ openPhone, selectText, captureScreen }) => {
+  const phone = await openPhone({ municipalityId: SALON.id, position: SALON.position });
+  const backButton = getButton(phone, selectText('Retour', 'Back'));
+  await scrollToTop(getHeading(phone, selectText('Se préparer', 'Get ready')));
+  await captureScreen(phone, 'home-preparedness');
+
+  await getButton(phone, 'kit').click();
+  for (const index of [4, 1, 0]) {
+    await phone.page.getByRole('checkbox').nth(index).click();
+  }
+  await captureScreen(phone, 'kit');
+  await backButton.click();
+
+  await getButton(phone, selectText('sirène', 'siren')).click();
+  await captureScreen(phone, 'sirens');
+  await scrollToTop(getHeading(phone, selectText('autres signaux', 'other signals')));
+  await captureScreen(phone, 'sirens-other-signals');
+  await backButton.click();
+
+  await getButton(phone, selectText('coordonnées', 'coordinates')).click();
+  await captureScreen(phone, 'coordinates-location-off');
+  await getButton(phone, selectText('Activer la localisation', 'Turn location on')).click();
+  await phone.page.getByText('Latitude').waitFor();
+  await captureScreen(phone, 'coordinates');
+});
