@@ -73,10 +73,11 @@ export function getDayOffset(time: Timestamp, { timeZone, now }: TimeContext): n
 /** "18:00", with a note when the device's own clock shows another time at that instant. */
 export function formatClockTime(time: Timestamp, { lang, timeZone }: TimeContext): string {
   const wallClock = getWallClock(time, timeZone);
-  const deviceClock = new Date(time);
-  const isDeviceInZone =
-    deviceClock.getHours() === wallClock.getUTCHours() &&
-    deviceClock.getMinutes() === wallClock.getUTCMinutes();
+  const instant = new Date(time);
+  const zoneOffsetMinutes = Math.floor(
+    (instant.getTime() - wallClock.getTime()) / millisecondsInMinute,
+  );
+  const isDeviceInZone = instant.getTimezoneOffset() === zoneOffsetMinutes;
   const text = [wallClock.getUTCHours(), wallClock.getUTCMinutes()]
     .map(field => String(field).padStart(2, '0'))
     .join(':');
