@@ -20,18 +20,6 @@ async function changeLanguage(phone: Phone, language: string) {
   await getButton(phone, /^(Retour|Back)$/).click();
 }
 
-/** Waits for the first sync to be stored, then restarts the app with no network. */
-async function restartOfflineAfterSync(phone: Phone) {
-  await getButton(phone, /^Natural, \d+ risks/).waitFor();
-  await phone.page.evaluate(async () => {
-    await window.phone.runtime.content.syncAll();
-    await window.phone.runtime.flushStore();
-  });
-  await phone.terminateApp();
-  await phone.setOnline(false);
-  await phone.launchApp();
-}
-
 test('a theme lists the municipality’s risks, and a risk opens its reflex sheet', async ({
   openPhone,
 }) => {
@@ -71,9 +59,33 @@ test('switching to English translates Home, the theme labels and the articles', 
 });
 
 test.describe('offline after one sync', () => {
-  test('every municipality has its own risks', async ({ openPhone }) => {
-    const phone = await openPhone(IN_BERRE);
-    await restartOfflineAfterSync(phone);
+  let phone: Phone;
+
+  async function restartOffline() {
+    await phone.setAppState('background');
+    await phone.terminateApp();
+    await phone.setOnline(false);
+    await phone.launchApp();
+  }
+
+  test.beforeEach(async ({ server, staff, openPhone }) => {
+    await createDemoContent(staff, BERRE.id);
+    await createDemoContent(staff, SALON.id);
+    const { data } = await staff.GET('/municipalities/{id}/content', {
+      params: { path: { id: SALON.id } },
+    });
+    phone = await openPhone(IN_BERRE);
+    // Other municipalities' article images are the last step of a sync.
+    const imageUrl = server.url + data.articles[0].imageUrls[0];
+    await expect
+      .poll(() =>
+        phone.page.evaluate(url => window.phone.platform.files.getCachedUri(url), imageUrl),
+      )
+      .not.toBeNull();
+  });
+
+  test('every municipality has its own risks', async () => {
+    await restartOffline();
 
     for (const { properties } of territory.features) {
       await chooseMunicipality(phone, properties.nom);
@@ -81,13 +93,8 @@ test.describe('offline after one sync', () => {
     }
   });
 
-  test('an article that was never opened has its image in both languages', async ({
-    staff,
-    openPhone,
-  }) => {
-    await createDemoContent(staff, SALON.id);
-    const phone = await openPhone(IN_BERRE);
-    await restartOfflineAfterSync(phone);
+  test('an article that was never opened has its image in both languages', async () => {
+    await restartOffline();
     await chooseMunicipality(phone, 'Salon-de-Provence');
 
     for (const [language, caption] of [
@@ -104,10 +111,8 @@ test.describe('offline after one sync', () => {
     }
   });
 
-  test('Info says when it was last updated', async ({ staff, openPhone }) => {
-    await createDemoContent(staff, BERRE.id);
-    const phone = await openPhone(IN_BERRE);
-    await restartOfflineAfterSync(phone);
+  test('Info says when it was last updated', async () => {
+    await restartOffline();
 
     await openTab(phone, 'Info');
 
@@ -115,15 +120,12 @@ test.describe('offline after one sync', () => {
     await expect(phone.page.getByText(/^Last updated .*\d\d:\d\d/)).toBeVisible();
   });
 
-  test('the risk document opens again once it has been opened', async ({ staff, openPhone }) => {
-    await createDemoContent(staff, BERRE.id);
-    const phone = await openPhone(IN_BERRE);
+  test('the risk document opens again once it has been opened', async () => {
     await openTab(phone, 'Info');
     await getButton(phone, 'Open the document').click();
     await phone.page.getByTestId('pdf').waitFor();
     await getButton(phone, /^Close$/).click();
-    await openTab(phone, 'Home');
-    await restartOfflineAfterSync(phone);
+    await restartOffline();
 
     await openTab(phone, 'Info');
     await getButton(phone, 'Open the document').click();

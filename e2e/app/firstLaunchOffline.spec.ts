@@ -34,7 +34,7 @@ test('offers the emergency numbers', async () => {
 test('keeps the kit checklist across a restart', async () => {
   await getButton(phone, 'My emergency kit').click();
   await phone.page.getByRole('checkbox', { name: 'Drinking water' }).click();
-  await phone.page.evaluate(() => window.phone.runtime.flushStore());
+  await phone.setAppState('background');
 
   await phone.restartApp();
 

@@ -52,7 +52,7 @@ export function NotificationSettings(): ReactElement {
           ))}
           <ListRow
             icon="bell-check-outline"
-            title={t('settings.deliveryCheck')}
+            title={t('delivery.title')}
             onPress={() => navigation.navigate('DeliveryCheck')}
           />
         </ListGroup>

@@ -68,7 +68,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): Rea
         />
         <ListRow
           icon="shield-lock-outline"
-          title={t('settings.privacy')}
+          title={t('privacy.title')}
           onPress={() => navigation.navigate('Privacy')}
         />
         <ListRow

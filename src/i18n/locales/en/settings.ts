@@ -13,7 +13,6 @@ export const settings: typeof fr = {
       technological: 'Technological events',
     },
   },
-  deliveryCheck: 'Will I be alerted?',
   location: {
     title: 'Location',
     mode: { off: 'Off', foreground: 'While using', background: 'Background' },
@@ -34,6 +33,5 @@ export const settings: typeof fr = {
   language: { title: 'Language', system: 'System', fr: 'Français', en: 'English' },
   appearance: { title: 'Appearance', system: 'System', light: 'Light', dark: 'Dark' },
   myReports: 'My reports',
-  privacy: 'Privacy',
   agent: 'Agent sign-in',
 };

@@ -11,7 +11,6 @@ export const settings = {
       technological: 'Événements technologiques',
     },
   },
-  deliveryCheck: 'Serai-je alerté ?',
   location: {
     title: 'Localisation',
     mode: { off: 'Jamais', foreground: 'App ouverte', background: 'Toujours' },
@@ -32,6 +31,5 @@ export const settings = {
   language: { title: 'Langue', system: 'Système', fr: 'Français', en: 'English' },
   appearance: { title: 'Apparence', system: 'Système', light: 'Claire', dark: 'Sombre' },
   myReports: 'Mes signalements',
-  privacy: 'Confidentialité',
   agent: 'Espace agent',
 };
