@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { type ReactElement, useMemo, useState } from 'react';
 import { NotificationHost } from '../components/notifications/NotificationHost';
+import { ReportDraftRestorer } from '../components/reports/ReportDraftRestorer';
 import { useAppSelector } from '../hooks/useStore';
 import { useTheme } from '../theme';
 import { alertScreens } from './alertScreens';
@@ -44,6 +45,7 @@ export function AppNavigation(): ReactElement {
       {isReady && hasCompletedOnboarding && (
         <>
           <DeepLinkHandler />
+          <ReportDraftRestorer />
           <NotificationHost />
         </>
       )}

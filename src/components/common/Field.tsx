@@ -1,5 +1,5 @@
-import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactElement } from 'react';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { AppText } from './AppText';
 
 interface FieldLabelProps {
@@ -18,11 +18,7 @@ export function FieldLabel({ label, suffix }: FieldLabelProps): ReactElement {
 }
 
 export function FieldError({ message }: { message: string }): ReactElement {
-  // Neither VoiceOver nor TalkBack announces a view for its `alert` role.
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
-
+  useAnnouncement(message);
   return (
     <AppText role="alert" variant="secondary" color="danger">
       {message}

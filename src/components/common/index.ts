@@ -6,6 +6,7 @@ export { Card } from './Card';
 export { Chip } from './Chip';
 export { Columns } from './Columns';
 export { ConfirmationSheet } from './ConfirmationSheet';
+export { ConnectionNotice } from './ConnectionNotice';
 export { EMERGENCY_NUMBER, EmergencyCall } from './EmergencyCall';
 export { EmptyState, ErrorState } from './EmptyState';
 export { FieldError, FieldLabel } from './Field';

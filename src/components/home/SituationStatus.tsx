@@ -6,13 +6,12 @@ import { useRefresh } from '../../hooks/useRefresh';
 import { type Freshness, useSituation } from '../../hooks/useSituation';
 import { useFormatters } from '../../i18n/useFormatters';
 import { size } from '../../theme';
-import { Button, Card, ListRow, Skeleton, SkeletonGroup } from '../common';
-import { ConnectionNotice } from './ConnectionNotice';
+import { Button, Card, ConnectionNotice, ListRow, Skeleton, SkeletonGroup } from '../common';
 import { NoActiveAlertCard } from './NoActiveAlertCard';
 
 interface StaleCardProps {
-  municipalityId: string;
   freshness: Freshness;
+  onRetry: () => Promise<unknown>;
 }
 
 function getStaleReason({ isOnline, hasFailed }: Freshness): 'offline' | 'failed' | 'pending' {
@@ -22,10 +21,10 @@ function getStaleReason({ isOnline, hasFailed }: Freshness): 'offline' | 'failed
   return hasFailed ? 'failed' : 'pending';
 }
 
-function StaleCard({ municipalityId, freshness }: StaleCardProps): ReactElement {
+function StaleCard({ freshness, onRetry }: StaleCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatTimePhrase } = useFormatters();
-  const [isRetrying, retry] = usePendingAction(useRefresh(municipalityId));
+  const [isRetrying, retry] = usePendingAction(onRetry);
   const age =
     freshness.confirmedAt === null
       ? t('home.stale.neverConfirmed')
@@ -58,6 +57,7 @@ export function SituationStatus({
 }): ReactElement | null {
   const { t } = useTranslation();
   const situation = useSituation(municipalityId);
+  const refresh = useRefresh(municipalityId);
 
   if (situation.isLoading) {
     return (
@@ -70,11 +70,11 @@ export function SituationStatus({
     case 'noActiveAlert':
       return <NoActiveAlertCard situation={situation} />;
     case 'stale':
-      return <StaleCard municipalityId={municipalityId} freshness={situation} />;
+      return <StaleCard freshness={situation} onRetry={refresh} />;
     case 'alerts':
       return situation.isStale ? (
         <ConnectionNotice
-          municipalityId={municipalityId}
+          onRetry={refresh}
           title={t('home.stale.unconfirmed')}
           updatedAt={situation.confirmedAt}
         />

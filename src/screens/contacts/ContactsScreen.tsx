@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/common';
 import { ContactSection } from '../../components/contacts/ContactSection';
 import { EmergencyNumbers } from '../../components/contacts/EmergencyNumbers';
-import { CachedContentNotice } from '../../components/home/ConnectionNotice';
+import { CachedContentNotice } from '../../components/info/CachedContentNotice';
 import { ChooseMunicipalityPrompt } from '../../components/municipalities/ChooseMunicipalityPrompt';
 import { MunicipalityHeader } from '../../components/municipalities/MunicipalityHeader';
 import { useCurrentMunicipality } from '../../hooks/useMunicipality';

@@ -11,7 +11,7 @@ import {
   Screen,
   Section,
 } from '../../components/common';
-import { CachedContentNotice } from '../../components/home/ConnectionNotice';
+import { CachedContentNotice } from '../../components/info/CachedContentNotice';
 import { ContentPlaceholder } from '../../components/info/ContentPlaceholder';
 import { DocumentCard } from '../../components/info/DocumentCard';
 import { ImagePreview } from '../../components/info/ImagePreview';

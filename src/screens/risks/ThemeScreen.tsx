@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, Header, ListScreen, parseIconName } from '../../components/common';
-import { CachedContentNotice } from '../../components/home/ConnectionNotice';
+import { CachedContentNotice } from '../../components/info/CachedContentNotice';
 import { PageTitle } from '../../components/risks/PageTitle';
 import { RiskCard } from '../../components/risks/RiskCard';
 import { useContent } from '../../hooks/useContent';

@@ -10,6 +10,7 @@ export const common: typeof fr = {
   share: 'Share',
   loading: 'Loading',
   offline: 'Offline',
+  serverUnreachable: 'The server is not answering',
   lastUpdated: 'Last updated {{time}}',
   rank: '{{rank}} of {{total}}',
   inFrench: 'In French',

@@ -14,7 +14,6 @@ export const home: typeof fr = {
     pending: 'Waiting for confirmation.',
     unconfirmed: 'Situation not confirmed',
   },
-  serverUnreachable: 'The server is not answering',
   status: { crisis: 'Crisis', noActiveAlert: 'No alert', stale: 'Unknown' },
   whatToDo: 'What to do',
   openMap: 'Show on the map',

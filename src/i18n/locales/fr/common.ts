@@ -8,6 +8,7 @@ export const common = {
   share: 'Partager',
   loading: 'Chargement',
   offline: 'Hors ligne',
+  serverUnreachable: 'Le serveur ne répond pas',
   lastUpdated: 'Dernière mise à jour {{time}}',
   rank: '{{rank}} sur {{total}}',
   inFrench: 'En français',

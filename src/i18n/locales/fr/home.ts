@@ -12,7 +12,6 @@ export const home = {
     pending: 'En attente de confirmation.',
     unconfirmed: 'Situation non confirmée',
   },
-  serverUnreachable: 'Le serveur ne répond pas',
   status: { crisis: 'Crise', noActiveAlert: 'Aucune alerte', stale: 'État inconnu' },
   whatToDo: 'Que faire ?',
   openMap: 'Voir sur la carte',
