@@ -8,9 +8,6 @@ import { flushPromises } from './time';
 
 type AccessibleName = string | RegExp;
 
-/** Marseille, which is outside the territory. */
-export const OUTSIDE_POSITION = { lat: 43.2965, lng: 5.3698 };
-
 interface BerreOptions extends TestPhoneOptions {
   snapshot?: Partial<Snapshot>;
   content?: Partial<MunicipalityContent>;

@@ -1,8 +1,8 @@
-import { BERRE, PELISSANNE, SALON } from '../../dev/demo/municipalities';
+import { BERRE, PELISSANNE, OUTSIDE_POSITION, SALON } from '../../dev/demo/municipalities';
 import { closeEvent, publishEvent, publishWarning, setCrisis } from '../../dev/demo/staffActions';
 import { expect, test } from '../support/fixtures';
 import type { Phone } from '../support/phone';
-import { getButton, getHeading, OUTSIDE_POSITION } from './residentActions';
+import { getButton, getHeading } from './residentActions';
 
 const ORANGE = 'rgb(251, 146, 60)';
 const IN_BERRE = { systemLanguage: 'en', municipalityId: BERRE.id };

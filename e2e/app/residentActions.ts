@@ -2,9 +2,6 @@ import type { Locator } from '@playwright/test';
 
 import type { Phone } from '../support/phone';
 
-/** Marseille, which is outside the territory. */
-export const OUTSIDE_POSITION = { lat: 43.2965, lng: 5.3698 };
-
 export function getButton(phone: Phone, name: string | RegExp): Locator {
   return phone.page.getByRole('button', { name });
 }

@@ -1,8 +1,8 @@
 import { addHours } from 'date-fns';
 
-import { BERRE, PELISSANNE, SALON } from '../../dev/demo/municipalities';
+import { BERRE, PELISSANNE, OUTSIDE_POSITION, SALON } from '../../dev/demo/municipalities';
 import { closeEvent, publishEvent, publishWarning, setCrisis } from '../../dev/demo/staffActions';
-import { getButton, getHeading, OUTSIDE_POSITION, scrollToTop } from '../app/residentActions';
+import { getButton, getHeading, scrollToTop } from '../app/residentActions';
 import { definePhoneScenario } from '../support/screenshots';
 
 const LONGEST_TITLE =

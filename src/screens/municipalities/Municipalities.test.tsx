@@ -1,11 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { BERRE, SALON } from '../../../dev/demo/municipalities';
+import { BERRE, OUTSIDE_POSITION, SALON } from '../../../dev/demo/municipalities';
 import { buildEvent, buildWarning } from '../../../dev/testing/builders';
 import { applyChange, renderApp } from '../../../dev/testing/renderApp';
 import {
   getButton,
   getHeading,
-  OUTSIDE_POSITION,
   pressButton,
   pressControl,
 } from '../../../dev/testing/screenActions';

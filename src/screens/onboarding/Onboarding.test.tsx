@@ -1,12 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { SALON } from '../../../dev/demo/municipalities';
+import { OUTSIDE_POSITION, SALON } from '../../../dev/demo/municipalities';
 import { renderApp, restartApp } from '../../../dev/testing/renderApp';
-import {
-  getButton,
-  getHeading,
-  OUTSIDE_POSITION,
-  pressButton,
-} from '../../../dev/testing/screenActions';
+import { getButton, getHeading, pressButton } from '../../../dev/testing/screenActions';
 
 function renderFirstLaunch(options = {}) {
   return renderApp({ isOnboarded: false, position: SALON.position, ...options });
