@@ -27,23 +27,26 @@ function DayRow({
       DAY_OFFSETS[day] <= getDayOffset(Date.parse(validTo) - 1),
   );
   const [highest] = dayWarnings;
-  if (!highest) {
-    return <ListRow accessible title={title} badge={{ label: t('alerts.warning.noData') }} />;
-  }
-  const { kind, level } = highest;
+  const badge = highest
+    ? {
+        label: getLevelLabel(t, highest.kind, highest.level),
+        tone: LEVEL_BADGE_TONES[highest.level],
+        icon: LEVEL_ICONS[highest.level],
+      }
+    : { label: t('alerts.warning.noData') };
   const hazards = dayWarnings
-    .filter(warning => warning.level === level && level !== 'green')
-    .map(warning => t(`vocabulary.hazard.${warning.hazard}`));
+    .filter(({ level }) => level === highest?.level && level !== 'green')
+    .map(({ hazard }) => t(`vocabulary.hazard.${hazard}`));
+  const subtitle = joinLabels(...new Set(hazards));
   return (
     <ListRow
       accessible
+      role="group"
+      aria-label={joinLabels(title, badge.label, subtitle)}
       title={title}
-      subtitle={[...new Set(hazards)].join(', ')}
-      badge={{
-        label: getLevelLabel(t, kind, level),
-        tone: LEVEL_BADGE_TONES[level],
-        icon: LEVEL_ICONS[level],
-      }}
+      titleVariant="label"
+      subtitle={subtitle}
+      badge={badge}
     />
   );
 }

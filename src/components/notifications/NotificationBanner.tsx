@@ -1,8 +1,9 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Animated, StyleSheet, View } from 'react-native';
+import { Animated, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Notification } from '../../api/schema';
+import { useAnnouncer } from '../../hooks/useAnnouncer';
 import { joinLabels } from '../../i18n/formatText';
 import {
   borderWidth,
@@ -57,17 +58,20 @@ export function NotificationBanner({
   const { title, body } = notification;
   const { icon, tone } = APPEARANCES[getVariant(notification)];
   const queuedLabel = queuedCount > 0 && t('notifications.more', { count: queuedCount });
+  const announceOnce = useAnnouncer('banner');
+  const alertId = notification.eventId ?? notification.warningId ?? notification.id;
   const [announcement] = useState(joinLabels(title, body));
   const [opacity] = useState(() => new Animated.Value(0));
 
+  useEffect(() => announceOnce(alertId, announcement), [announceOnce, alertId, announcement]);
+
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(announcement);
     Animated.timing(opacity, {
       toValue: 1,
       duration: durationMs.short,
       useNativeDriver: true,
     }).start();
-  }, [announcement, opacity]);
+  }, [opacity]);
 
   return (
     <Animated.View
