@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { BERRE, SALON } from '../../../dev/demo/municipalities';
 import { FakeServer } from '../../../dev/testing/FakeServer';
-import { applyChange, pressButton, renderApp } from '../../../dev/testing/renderApp';
+import { applyChange, renderApp } from '../../../dev/testing/renderApp';
+import { pressButton } from '../../../dev/testing/screenActions';
 import { advanceTime } from '../../../dev/testing/time';
 import { notificationToggleChanged } from '../../store/slices/settingsSlice';
 
@@ -15,8 +16,7 @@ async function openDeliveryCheck(options) {
     position: BERRE.position,
     ...options,
   });
-  await pressButton('Settings');
-  await pressButton(/^Will I be alerted/);
+  await pressButton('Settings', /^Will I be alerted/);
   return phone;
 }
 
@@ -61,8 +61,7 @@ it('reports an unreachable server, and recovers through its two fixes', async ()
   expect(screen.getByText('You could miss an alert')).toBeOnTheScreen();
 
   server.isReachable = true;
-  await pressButton('Register again');
-  await pressButton('Check now');
+  await pressButton('Register again', 'Check now');
 
   expect(screen.getByText(READY_TITLE)).toBeOnTheScreen();
 });

@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import { pressButton, renderApp } from '../../../dev/testing/renderApp';
+import { renderApp } from '../../../dev/testing/renderApp';
+import { pressButton } from '../../../dev/testing/screenActions';
 
 jest.useFakeTimers();
 
 async function openPrivacy() {
   const phone = await renderApp();
-  await pressButton('Settings');
-  await pressButton('Privacy');
+  await pressButton('Settings', 'Privacy');
   return phone;
 }
 
@@ -21,8 +21,7 @@ it('credits the publishers of the data', async () => {
 it('erases nothing when the confirmation is cancelled', async () => {
   const { server } = await openPrivacy();
 
-  await pressButton('Erase my data');
-  await pressButton('Cancel');
+  await pressButton('Erase my data', 'Cancel');
 
   expect(server.registrations.size).toBe(1);
 });
@@ -30,8 +29,7 @@ it('erases nothing when the confirmation is cancelled', async () => {
 it('erases the registration and returns to onboarding', async () => {
   const { server } = await openPrivacy();
 
-  await pressButton('Erase my data');
-  await pressButton('Erase everything');
+  await pressButton('Erase my data', 'Erase everything');
 
   expect(server.registrations.size).toBe(0);
   expect(screen.getByRole('button', { name: 'Allow while using' })).toBeOnTheScreen();
@@ -41,8 +39,7 @@ it('says when the server could not confirm the erasure', async () => {
   const { server } = await openPrivacy();
   server.isReachable = false;
 
-  await pressButton('Erase my data');
-  await pressButton('Erase everything');
+  await pressButton('Erase my data', 'Erase everything');
 
   expect(screen.getByText(/could not confirm the erasure/)).toBeOnTheScreen();
 });
