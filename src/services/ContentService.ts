@@ -79,16 +79,20 @@ export class ContentService {
     return this.context.platform.config.apiUrl + path;
   }
 
-  private async syncContent(currentId: string | null): Promise<void> {
-    await this.refreshContent(currentId);
-    await this.fullSyncQueue.enqueue(async () => {
-      try {
-        await this.syncTerritoryIfDue();
-      } finally {
-        const paths = selectArticleImagePaths(this.context.store.getState());
-        await runConcurrently(paths, DOWNLOAD_CONCURRENCY, path => this.downloadFile(path));
-      }
-    });
+  /** The current municipality comes first, and a failed step does not prevent the next. */
+  private syncContent(currentId: string | null): Promise<void> {
+    const currentContent = this.refreshContent(currentId);
+    return waitForAll([
+      currentContent,
+      this.fullSyncQueue.enqueue(() => Promise.allSettled([currentContent])),
+      this.fullSyncQueue.enqueue(() => this.syncTerritoryIfDue()),
+      this.fullSyncQueue.enqueue(() => this.downloadArticleImages()),
+    ]);
+  }
+
+  private downloadArticleImages(): Promise<void> {
+    const paths = selectArticleImagePaths(this.context.store.getState());
+    return runConcurrently(paths, DOWNLOAD_CONCURRENCY, path => this.downloadFile(path));
   }
 
   private isFullSyncDue(): boolean {
