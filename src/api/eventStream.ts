@@ -2,7 +2,7 @@ import type { Platform } from '../platform/Platform';
 import type { Unsubscribe } from '../platform/types';
 import { getBackoffDelayMs } from '../services/scheduling/backoff';
 
-/** The server sends a heartbeat every 25 s, so this is two missed heartbeats. */
+/** Longer than two of the server's heartbeat intervals. */
 export const STREAM_IDLE_TIMEOUT_MS = 60_000;
 /** React Native retains a response's whole text until its connection closes. */
 export const MAX_STREAM_LENGTH = 2_000_000;

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Warning } from '../../api/schema';
+import { joinLabels } from '../../i18n/formatText';
 import { getLevelLabel } from '../../i18n/labels';
 import { useFormatters } from '../../i18n/useFormatters';
 import { LEVEL_BADGE_TONES, LEVEL_ICONS } from '../../theme';
