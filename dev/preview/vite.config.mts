@@ -19,6 +19,7 @@ export default defineConfig(({ mode }) => ({
   define: { __DEV__: mode === 'development', global: 'globalThis' },
   resolve: { alias: [{ find: /^react-native$/, replacement: 'react-native-web' }], extensions },
   optimizeDeps: { rolldownOptions: { moduleTypes, resolve: { extensions } } },
+  server: { warmup: { clientFiles: ['./phone/main.ts'] } },
   build: {
     outDir: path.join(outputDirectory, 'preview'),
     emptyOutDir: true,

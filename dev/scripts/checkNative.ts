@@ -38,7 +38,9 @@ function isNativeLibrary(name: string): boolean {
 
 function checkAutolinking(): void {
   const config = JSON.parse(runReactNativeCli(['config'])) as AutolinkingConfig;
-  const libraryNames = Object.keys(dependencies).filter(isNativeLibrary);
+  const libraryNames = Object.keys(dependencies).filter(
+    name => name !== 'react-native' && isNativeLibrary(name),
+  );
   for (const platform of PLATFORMS) {
     const unlinkedNames = libraryNames.filter(
       name => !config.dependencies[name]?.platforms[platform],
