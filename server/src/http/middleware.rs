@@ -1,6 +1,7 @@
 use std::time::{Duration, Instant};
 
 use axum::Router;
+use axum::body::Body;
 use axum::extract::{DefaultBodyLimit, MatchedPath, Request};
 use axum::http::{HeaderName, HeaderValue, Method, header};
 use axum::middleware::{Next, from_fn};
@@ -16,6 +17,7 @@ use tower_http::trace::TraceLayer;
 use tracing::{Instrument, Span};
 use uuid::Uuid;
 
+use super::body_drain::enable_body_drain;
 use super::extract::MAX_JSON_BYTES;
 use crate::error::{AppError, AppResult};
 use crate::settings::Settings;
@@ -59,7 +61,8 @@ pub fn apply_full_stack(router: Router<AppState>, settings: &Settings) -> Router
             }))
             .layer(from_fn(enforce_timeout))
             .layer(DefaultBodyLimit::max(MAX_JSON_BYTES))
-            .layer(RequestBodyTimeoutLayer::new(settings.client_timeout())),
+            .layer(RequestBodyTimeoutLayer::new(settings.client_timeout()))
+            .map_request(|request: Request<_>| enable_body_drain(request.map(Body::new))),
     )
 }
 

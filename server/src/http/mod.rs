@@ -1,6 +1,7 @@
 //! The HTTP layer that all areas share.
 
 mod admin_site;
+mod body_drain;
 pub mod cached_body;
 pub mod client_address;
 pub mod extract;

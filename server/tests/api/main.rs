@@ -12,6 +12,7 @@ mod files;
 mod http;
 mod mail;
 mod notifications;
+mod openapi;
 mod public_page;
 mod reports;
 mod shelters;

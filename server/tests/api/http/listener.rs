@@ -33,6 +33,34 @@ async fn stalled_client_is_disconnected() {
     }
 }
 
+#[cfg(target_os = "linux")]
+#[tokio::test]
+async fn client_that_stops_reading_is_disconnected() {
+    let app = TestApp::spawn_with(&[("CLIENT_TIMEOUT_SECONDS", "1")]).await;
+    let mut stream = open_connection(app.address, "").await;
+    let request = b"GET /municipalities HTTP/1.1\r\nHost: localhost\r\n\r\n";
+
+    let write_until_closed = async { while stream.write_all(request).await.is_ok() {} };
+
+    assert!(timeout(TEST_TIMEOUT, write_until_closed).await.is_ok());
+}
+
+#[tokio::test]
+async fn rejected_upload_can_finish_and_read_its_response() {
+    let app = TestApp::spawn().await;
+    let body = "a".repeat(16 * 1024 * 1024);
+    let head = format!(
+        "POST /staff/files HTTP/1.1\r\nHost: localhost\r\nContent-Length: {}\r\n\r\n",
+        body.len()
+    );
+
+    let mut stream = open_connection(app.address, &(head + &body)).await;
+
+    let mut status_line = [0; 12];
+    stream.read_exact(&mut status_line).await.unwrap();
+    assert_eq!(&status_line, b"HTTP/1.1 401");
+}
+
 #[tokio::test]
 async fn connection_over_the_limit_gets_503_with_retry_after() {
     let app = TestApp::spawn_with(&[("MAX_CONNECTIONS", "1")]).await;
