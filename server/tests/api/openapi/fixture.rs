@@ -71,7 +71,9 @@ impl ResourceFixture {
     /// Creates a new resource in each selected collection, and stores its id in `ids`.
     pub async fn create_resources(&mut self, is_selected: impl Fn(&str) -> bool) {
         for (collection, name) in CREATE_OPERATIONS {
-            if !is_selected(collection) {
+            // Each report needs a new device, which may send only five an hour.
+            let is_required = collection == "devices" && is_selected("reports");
+            if !is_required && !is_selected(collection) {
                 continue;
             }
             let operation = list_operations()
