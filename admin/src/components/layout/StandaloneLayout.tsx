@@ -18,6 +18,7 @@ export function SplashScreen(): ReactElement {
   return (
     <div
       role="status"
+      aria-busy
       aria-label={t('common.loading')}
       className="fixed inset-0 grid place-items-center"
     >

@@ -1,6 +1,6 @@
 import { mdiBackupRestore, mdiEyeOutline } from '@mdi/js';
 import { useState, type ReactElement } from 'react';
-import { FormProvider, useForm, useFormState } from 'react-hook-form';
+import { FormProvider, useForm, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { toast } from 'sonner';
@@ -15,7 +15,7 @@ import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { Dialog, DialogBody } from '../../components/ui/Dialog';
 import { useAction } from '../../hooks/useAction';
-import { getBaseItem, type EditedItem } from '../../hooks/useItemEditor';
+import { getBaseItem, trackItem, type EditedItem } from '../../hooks/useItemEditor';
 import { useMunicipality } from '../../hooks/useMunicipality';
 import { getArticleTitle, OwnershipBadge } from '../risks/ArticleSummary';
 import { ArticleFields } from './ArticleFields';
@@ -28,9 +28,23 @@ import {
 } from './articleValues';
 
 interface ArticleFormProps {
-  edited: EditedItem<StaffArticle> | null;
+  /** Undefined for a new article. */
+  opened: StaffArticle | undefined;
+  articles: StaffArticle[];
   listPath: string;
   onDone: () => void;
+}
+
+/** If a colleague has copied the shared article meanwhile, that copy is its latest revision. */
+function trackArticle(
+  opened: StaffArticle,
+  articles: StaffArticle[],
+  municipalityId: string | null,
+): EditedItem<StaffArticle> {
+  const copy = articles.find(
+    article => article.sourceArticleId === opened.id && article.municipalityId === municipalityId,
+  );
+  return copy ? { opened, latest: copy } : trackItem(opened, articles);
 }
 
 function RestoreSharedButton({
@@ -62,28 +76,34 @@ function RestoreSharedButton({
   );
 }
 
-export function ArticleForm({ edited, listPath, onDone }: ArticleFormProps): ReactElement {
+export function ArticleForm({
+  opened,
+  articles,
+  listPath,
+  onDone,
+}: ArticleFormProps): ReactElement {
   const { t } = useTranslation();
   const municipality = useMunicipality();
-  const opened = edited?.opened;
   const form = useForm({ defaultValues: toArticleValues(opened) });
   const [preview, setPreview] = useState<ArticleContent | null>(null);
   useUnsavedChangesGuard(useFormState({ control: form.control }).isDirty);
+  const scope = useWatch({ control: form.control, name: 'scope' });
+  const municipalityId = scope === 'shared' ? null : municipality.id;
+  const edited = opened ? trackArticle(opened, articles, municipalityId) : null;
 
   async function saveArticle(values: ArticleValues, isOverwrite: boolean): Promise<void> {
     const content = toArticleContent(values);
-    const municipalityId = values.scope === 'shared' ? null : municipality.id;
-    if (!edited) {
+    const base = edited && getBaseItem(edited, isOverwrite);
+    if (!base) {
       const article = await createArticle({ ...content, municipalityId });
       // The article exists by now, so a retry of the whole form would duplicate it.
       await createRisk(municipality.id, article.id).catch(() =>
         toast.error(t('article.riskNotAdded')),
       );
-    } else if (edited.opened.municipalityId === municipalityId) {
-      const { id, version } = getBaseItem(edited, isOverwrite);
-      await updateArticle(id, { ...content, version });
+    } else if (base.municipalityId === municipalityId) {
+      await updateArticle(base.id, { ...content, version: base.version });
     } else {
-      await createArticle({ ...content, municipalityId, sourceArticleId: edited.opened.id });
+      await createArticle({ ...content, municipalityId, sourceArticleId: base.id });
     }
     toast.success(t('article.saved'));
     onDone();

@@ -3,7 +3,6 @@ import { Navigate, useParams } from 'react-router';
 import type { StaffArticle } from '../../../../src/api/schema';
 import { useArticlesQuery } from '../../api/articles';
 import { QueryBoundary } from '../../components/ui/QueryBoundary';
-import { trackItem } from '../../hooks/useItemEditor';
 import { useMunicipality } from '../../hooks/useMunicipality';
 import { NotFoundPage } from '../ErrorPages';
 import { ArticleForm } from './ArticleForm';
@@ -28,7 +27,8 @@ function ArticleEditor({ articleId, articles }: ArticleEditorProps): ReactElemen
   }
   return (
     <ArticleForm
-      edited={opened ? trackItem(opened, articles) : null}
+      opened={opened}
+      articles={articles}
       listPath={listPath}
       onDone={() => setIsDone(true)}
     />

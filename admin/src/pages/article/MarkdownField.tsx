@@ -76,7 +76,7 @@ export function MarkdownField({
               aria-label={t('article.formats.image')}
               title={t('article.formats.image')}
               className="w-control px-0"
-              accept={IMAGE_TYPES}
+              accept={IMAGE_TYPES.join()}
               isPending={isPending}
               onSelectFile={file => runAction({ execute: () => insertImage(file) })}
             />

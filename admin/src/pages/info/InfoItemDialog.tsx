@@ -33,10 +33,13 @@ interface AttachmentFieldProps {
 
 function AttachmentField({ type, hasCurrentFile }: AttachmentFieldProps): ReactElement {
   const { t } = useTranslation();
+  const mediaTypes = type === 'image' ? IMAGE_TYPES : ['application/pdf'];
 
   function validateFile(file: File | null): string | undefined {
     if (file) {
-      return validateFileSize(file, LIMITS.pdfBytes);
+      return mediaTypes.includes(file.type)
+        ? validateFileSize(file, LIMITS.pdfBytes)
+        : t('errors.invalidFile');
     }
     return hasCurrentFile ? undefined : t('info.fileRequired');
   }
@@ -49,7 +52,7 @@ function AttachmentField({ type, hasCurrentFile }: AttachmentFieldProps): ReactE
     <FileField
       label={t('form.file')}
       hint={t(`info.fileHint.${type}`)}
-      accept={type === 'image' ? IMAGE_TYPES : 'application/pdf'}
+      accept={mediaTypes.join()}
       fileName={field.value?.name ?? (hasCurrentFile ? t('info.currentFile') : undefined)}
       error={fieldState.error?.message}
       onSelectFile={field.onChange}
