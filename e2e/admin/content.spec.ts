@@ -3,7 +3,7 @@ import { BERRE } from '../../dev/demo/municipalities';
 import { createOpenShelter, fetchSnapshot, publishEvent } from '../../dev/demo/staffActions';
 import type { BackOffice } from './support/BackOffice';
 import { expect, test } from './support/fixtures';
-import { createContact, SHELTER } from './support/testData';
+import { createContact, SHELTER } from '../support/testData';
 
 test.describe('contacts', () => {
   async function submitContact(

@@ -3,7 +3,7 @@ import { fetchSnapshot, publishEvent, setCrisis, updateEvent } from '../../dev/d
 import type { BackOffice } from './support/BackOffice';
 import { expect, test } from './support/fixtures';
 import { draftGasLeak } from './support/steps';
-import { registerDevice } from './support/testData';
+import { registerDevice } from '../support/testData';
 
 test.describe('a new event', () => {
   let backOffice: BackOffice;

@@ -2,7 +2,7 @@ import { DEMO_PASSWORD } from '../../dev/demo/accounts';
 import type { BackOffice } from './support/BackOffice';
 import { expect, test } from './support/fixtures';
 import { draftArticle } from './support/steps';
-import { createContact, expireSessions } from './support/testData';
+import { createContact, expireSessions } from '../support/testData';
 
 test.describe('a dialog with unsaved text', () => {
   const LABEL_FIELD = 'Libellé (français)';

@@ -1,7 +1,7 @@
 import type { Locator } from '@playwright/test';
 
 import { expect, test } from './support/fixtures';
-import { createContact } from './support/testData';
+import { createContact } from '../support/testData';
 
 const MAX_TAB_COUNT = 60;
 

@@ -5,7 +5,7 @@ import { fetchSnapshot, setReporting } from '../../dev/demo/staffActions';
 import type { BackOffice } from './support/BackOffice';
 import { expect, test } from './support/fixtures';
 import { downloadCsv } from './support/steps';
-import { submitReport } from './support/testData';
+import { submitReport } from '../support/testData';
 
 const NOTE = 'Le fossé déborde.';
 const PAGE_SIZE = 50;

@@ -1,7 +1,7 @@
 import { BERRE, SALON } from '../../dev/demo/municipalities';
 import { publishEvent, publishWarning, setCrisis, setReporting } from '../../dev/demo/staffActions';
 import { expect, test } from './support/fixtures';
-import { registerDevice, submitReport } from './support/testData';
+import { registerDevice, submitReport } from '../support/testData';
 
 test('the figures count devices, connections, events and reports', async ({
   server,

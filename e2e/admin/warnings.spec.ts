@@ -3,7 +3,7 @@ import { addDays, format, subDays } from 'date-fns';
 import { BERRE, PELISSANNE, SALON } from '../../dev/demo/municipalities';
 import { fetchSnapshot, publishWarning } from '../../dev/demo/staffActions';
 import { expect, test } from './support/fixtures';
-import { createForestBulletin, importForestBulletin, registerDevice } from './support/testData';
+import { createForestBulletin, importForestBulletin, registerDevice } from '../support/testData';
 
 function formatEveningInput(dayOffset: number) {
   return format(addDays(new Date(), dayOffset), "yyyy-MM-dd'T18:00'");
@@ -104,7 +104,7 @@ test('a bulletin shows its changes and its recipients before it is imported', as
   openBackOffice,
 }) => {
   await registerDevice(server);
-  const backOffice = await openBackOffice('warnings');
+  const backOffice = await openBackOffice('warnings', { identifier: 'admin' });
 
   await backOffice.clickButton('Importer un bulletin');
   await backOffice.chooseFile(createForestBulletin());
@@ -121,7 +121,7 @@ test('a bulletin shows its changes and its recipients before it is imported', as
 });
 
 test('a file that is not a bulletin cannot be imported', async ({ openBackOffice }) => {
-  const backOffice = await openBackOffice('warnings');
+  const backOffice = await openBackOffice('warnings', { identifier: 'admin' });
   await backOffice.clickButton('Importer un bulletin');
 
   await backOffice.chooseFile({

@@ -24,14 +24,14 @@
     fill-opacity: 1;
   }
 
-  [data-has-tiles='true'] .map-boundary {
-    fill-opacity: 0.35;
+  .map-boundary-selected {
+    @apply fill-map-selected stroke-primary;
+    fill-opacity: 1;
+    stroke-width: 2.5;
   }
 
-  .map-boundary-selected {
-    @apply fill-primary stroke-primary;
-    fill-opacity: 0.12;
-    stroke-width: 2.5;
+  [data-has-tiles='true'] :is(.map-boundary, .map-boundary-selected) {
+    fill-opacity: 0.3;
   }
 
   .map-zone {

@@ -61,6 +61,7 @@
 
   --color-map-outside: light-dark(#e6ebf1, #0b1222);
   --color-map-land: light-dark(#eff4ee, #1e293b);
+  --color-map-selected: light-dark(#dde8fb, #223a5e);
   --color-map-border: light-dark(#c3cddb, #475569);
 
   --animate-fade-in: fade-in 150ms ease-out;

@@ -68,8 +68,8 @@ export class BackOffice {
   }
 
   async waitUntilLoaded(): Promise<void> {
-    await this.page.locator('main').waitFor();
-    await expect(this.page.locator('[aria-busy=true]')).toHaveCount(0);
+    await this.page.locator('body:has(main):not(:has([aria-busy=true]))').waitFor();
+    await this.page.evaluate(() => document.fonts.ready);
   }
 
   async findAccessibilityViolations(): Promise<string[]> {

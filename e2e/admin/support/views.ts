@@ -19,7 +19,7 @@ import {
   importForestBulletin,
   SHELTER,
   submitReport,
-} from './testData';
+} from '../../support/testData';
 
 interface TourContext {
   server: TestServer;
@@ -196,12 +196,12 @@ async function visitDegradedStates({ server, staff, backOffice, inspectView }: T
   await page.clock.install();
   await page.goto('/admin/');
   await backOffice.waitUntilLoaded();
-  await page.context().setOffline(true);
+  await server.stop();
   await page.clock.fastForward('03:00');
   await backOffice.getByRole('heading', /inconnue|unknown/).waitFor();
   await inspectView('situation-stale');
 
-  await page.context().setOffline(false);
+  await server.restart();
   await setCrisis(staff, BERRE.id, { level: 'active', isExercise: true });
   await publishEvent(staff, BERRE);
   await page.reload();

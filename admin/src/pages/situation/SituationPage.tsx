@@ -20,7 +20,7 @@ function SituationSkeleton(): ReactElement {
     <>
       <Skeleton className="h-19" />
       <Skeleton className="h-21" />
-      <Skeleton className="h-132" />
+      <Skeleton className="h-141" />
     </>
   );
 }

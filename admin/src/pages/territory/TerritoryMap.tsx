@@ -40,7 +40,12 @@ function MunicipalityShape({
       <GeoJSON
         key={level}
         data={boundary.geometry}
-        style={{ className: mergeClasses('map-boundary hover:brightness-95', classes?.fill) }}
+        style={{
+          className: mergeClasses(
+            'map-boundary hover:brightness-95',
+            classes?.fill ?? 'fill-surface',
+          ),
+        }}
         eventHandlers={{ click: openMunicipality }}
       />
       <BoundaryLabel

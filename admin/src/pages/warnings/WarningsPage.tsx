@@ -6,6 +6,7 @@ import { PageHeader } from '../../components/layout/PageHeader';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { QueryBoundary } from '../../components/ui/QueryBoundary';
+import { useHasRole } from '../../hooks/useAccount';
 import { useItemEditor } from '../../hooks/useItemEditor';
 import { useMunicipality } from '../../hooks/useMunicipality';
 import { BulletinImportDialog } from './BulletinImportDialog';
@@ -15,6 +16,7 @@ import { WarningTable } from './WarningTable';
 
 export function WarningsPage(): ReactElement {
   const { t } = useTranslation();
+  const isAdmin = useHasRole('admin');
   const query = useWarningsQuery(useMunicipality().id);
   const { dialogProps, openEditor } = useItemEditor(query.data);
   const [isImportOpen, setIsImportOpen] = useState(false);
@@ -22,9 +24,15 @@ export function WarningsPage(): ReactElement {
   return (
     <>
       <PageHeader title={t('navigation.warnings')} description={t('warnings.description')}>
-        <Button variant="outline" icon={mdiFileImportOutline} onClick={() => setIsImportOpen(true)}>
-          {t('bulletins.import')}
-        </Button>
+        {isAdmin && (
+          <Button
+            variant="outline"
+            icon={mdiFileImportOutline}
+            onClick={() => setIsImportOpen(true)}
+          >
+            {t('bulletins.import')}
+          </Button>
+        )}
         <Button icon={mdiPlus} onClick={() => openEditor(null)}>
           {t('warnings.publish')}
         </Button>

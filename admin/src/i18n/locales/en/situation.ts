@@ -25,7 +25,7 @@ export const situationMessages: typeof fr = {
     exerciseRunning: 'Exercise in progress',
     question: '{{action}}?',
     summary: {
-      none: 'Activate it to alert residents to every event of severity 2 or more.',
+      none: 'Activate it to alert residents from severity 2 upwards.',
       watch: 'Residents see a banner, with no notification.',
       active: 'Events of severity 2 or more are sent to residents.',
       exercise: 'Residents receive events labelled “Exercise”.',

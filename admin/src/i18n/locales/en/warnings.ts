@@ -31,7 +31,7 @@ export const warningsMessages: typeof fr = {
     empty: {
       title: 'No warning published',
       description:
-        'Import a Météo-France bulletin or publish a warning. With no bulletin, the app never shows green.',
+        'Météo-France’s bulletins and your own warnings appear here. Without them, the app shows no level.',
     },
   },
   bulletins: {

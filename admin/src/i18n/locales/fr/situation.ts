@@ -23,7 +23,7 @@ export const situationMessages = {
     exerciseRunning: 'Exercice en cours',
     question: '{{action}} ?',
     summary: {
-      none: 'Activez-la pour alerter les habitants de tout événement de gravité 2 et plus.',
+      none: 'Activez-la pour alerter les habitants dès la gravité 2.',
       watch: 'Les habitants voient un bandeau, sans notification.',
       active: 'Les événements de gravité 2 et plus sont envoyés aux habitants.',
       exercise: 'Les habitants reçoivent les événements avec la mention « Exercice ».',

@@ -29,7 +29,7 @@ export const warningsMessages = {
     empty: {
       title: 'Aucune vigilance publiée',
       description:
-        'Importez un bulletin de Météo-France ou publiez une vigilance. Sans bulletin, l’application n’affiche jamais le vert.',
+        'Les bulletins de Météo-France et vos propres vigilances apparaissent ici. Sans eux, l’application n’affiche aucun niveau.',
     },
   },
   bulletins: {

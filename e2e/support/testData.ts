@@ -1,9 +1,9 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 
-import { BERRE } from '../../../dev/demo/municipalities';
-import { getResponseBody, type StaffClient } from '../../../dev/demo/staffClient';
-import { runQuery } from '../../../dev/server/database';
-import type { TestServer } from '../../support/server';
+import { BERRE } from '../../dev/demo/municipalities';
+import { getResponseBody, type StaffClient } from '../../dev/demo/staffClient';
+import { runQuery } from '../../dev/server/database';
+import type { TestServer } from './server';
 
 export const SHELTER = {
   name: 'Gymnase des Salins',
@@ -87,6 +87,6 @@ export async function importForestBulletin(server: TestServer, issuedAt: Date) {
 export async function expireSessions(server: TestServer) {
   await runQuery(
     server.installation.settings.DATABASE_URL,
-    'UPDATE sessions SET expires_at = now()',
+    'UPDATE session SET expires_at = now()',
   );
 }
