@@ -57,7 +57,11 @@ export class FakeStaffRoutes {
       const { identifier, password } = await request.clone().json();
       this.hasSession = identifier === this.account.identifier && password === DEMO_PASSWORD;
       return this.hasSession
-        ? Response.json({ token: STAFF_TOKEN, expiresAt: getTimeFromNow(12 * 60), account: this.account })
+        ? Response.json({
+            token: STAFF_TOKEN,
+            expiresAt: getTimeFromNow(12 * 60),
+            account: this.account,
+          })
         : createProblemResponse(401, 'invalidCredentials');
     });
     this.server.addRoute('DELETE', '/sessions/current', () => {
@@ -100,8 +104,12 @@ export class FakeStaffRoutes {
   }
 
   private addEventRoutes(): void {
-    this.server.addRoute('POST', STAFF_EVENTS_PATH, (request, { id }) => this.storeEvent(request, id));
-    this.server.addRoute('POST', '/staff/events/{id}/*', (_request, { id }) => Response.json(buildEvent({ id })));
+    this.server.addRoute('POST', STAFF_EVENTS_PATH, (request, { id }) =>
+      this.storeEvent(request, id),
+    );
+    this.server.addRoute('POST', '/staff/events/{id}/*', (_request, { id }) =>
+      Response.json(buildEvent({ id })),
+    );
     this.server.addRoute('POST', '/staff/*/preview', () => Response.json(this.preview));
   }
 }

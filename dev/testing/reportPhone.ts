@@ -14,9 +14,17 @@ export function createReportingServer(): { server: FakeServer; routes: FakeRepor
 }
 
 /** Submits a report in Berre-l’Étang through the service, and returns its id. */
-export async function submitReport(phone: TestPhone, draft: Partial<ReportDraft> = {}): Promise<string> {
+export async function submitReport(
+  phone: TestPhone,
+  draft: Partial<ReportDraft> = {},
+): Promise<string> {
   await phone.dispatch(
-    reportDraftChanged({ themeId: 'natural', location: BERRE.position, note: 'Flooded road', ...draft }),
+    reportDraftChanged({
+      themeId: 'natural',
+      location: BERRE.position,
+      note: 'Flooded road',
+      ...draft,
+    }),
   );
   const id = await phone.runtime.reports.submitDraft();
   await flushPromises();

@@ -1,6 +1,11 @@
 import { BERRE } from '../../../dev/demo/municipalities';
 import { FakeServer } from '../../../dev/testing/FakeServer';
-import { FakeStaffRoutes, STAFF_CREDENTIALS, STAFF_REPORTS_PATH, STAFF_TOKEN } from '../../../dev/testing/FakeStaffRoutes';
+import {
+  FakeStaffRoutes,
+  STAFF_CREDENTIALS,
+  STAFF_REPORTS_PATH,
+  STAFF_TOKEN,
+} from '../../../dev/testing/FakeStaffRoutes';
 import { createProblemResponse } from '../../../dev/testing/responses';
 import { launchPhone } from '../../../dev/testing/TestPhone';
 import { advanceTime } from '../../../dev/testing/time';

@@ -2,7 +2,11 @@ import fc from 'fast-check';
 import { BERRE } from '../../../dev/demo/municipalities';
 import { buildStaffReport } from '../../../dev/testing/FakeReportRoutes';
 import { FakeServer } from '../../../dev/testing/FakeServer';
-import { FakeStaffRoutes, STAFF_CREDENTIALS, STAFF_REPORTS_PATH } from '../../../dev/testing/FakeStaffRoutes';
+import {
+  FakeStaffRoutes,
+  STAFF_CREDENTIALS,
+  STAFF_REPORTS_PATH,
+} from '../../../dev/testing/FakeStaffRoutes';
 import { launchPhone } from '../../../dev/testing/TestPhone';
 
 async function loadQueue(reportCount, pageCount) {

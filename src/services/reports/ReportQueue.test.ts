@@ -1,5 +1,9 @@
 import { DEVICE_REPORT_PATH, DEVICE_REPORTS_PATH } from '../../../dev/testing/FakeReportRoutes';
-import { createReportingServer, getReportStatuses, submitReport } from '../../../dev/testing/reportPhone';
+import {
+  createReportingServer,
+  getReportStatuses,
+  submitReport,
+} from '../../../dev/testing/reportPhone';
 import { createHtmlResponse, createProblemResponse } from '../../../dev/testing/responses';
 import { launchPhone } from '../../../dev/testing/TestPhone';
 import { advanceTime, flushPromises } from '../../../dev/testing/time';
