@@ -1,5 +1,11 @@
 import { BERRE } from '../../dev/demo/municipalities';
-import { createOpenShelter, fetchSnapshot, publishEvent, setCrisis, setReporting } from '../../dev/demo/staffActions';
+import {
+  createOpenShelter,
+  fetchSnapshot,
+  publishEvent,
+  setCrisis,
+  setReporting,
+} from '../../dev/demo/staffActions';
 import { runQuery } from '../../dev/server/database';
 import { expect } from '../support/fixtures';
 import { expectNotifications, expectRegisteredDeviceCount } from '../support/notifications';
@@ -9,7 +15,11 @@ import { test } from './reportFixtures';
 const SUBMIT_LABEL = 'Review before publishing';
 
 test.describe('review queue', () => {
-  test('the second reviewer sees the first one’s decision', async ({ server, staff, openAgent }) => {
+  test('the second reviewer sees the first one’s decision', async ({
+    server,
+    staff,
+    openAgent,
+  }) => {
     await setReporting(staff, BERRE.id, true);
     await submitReport(server, { note: 'Flooded road' });
     const editor = await openAgent('editeur.berre');
@@ -20,7 +30,10 @@ test.describe('review queue', () => {
     await editor.expectText(/Already accepted by agent.berre/);
   });
 
-  test('scrolling 5,000 pending reports loads pages and unmounts earlier rows', async ({ server, openAgent }) => {
+  test('scrolling 5,000 pending reports loads pages and unmounts earlier rows', async ({
+    server,
+    openAgent,
+  }) => {
     await runQuery(
       server.installation.settings.DATABASE_URL,
       `INSERT INTO report (id, municipality_id, theme_id, lat, lng, note, status, created_at, received_at)
@@ -45,7 +58,11 @@ test.describe('review queue', () => {
 test.describe('during a crisis', () => {
   test.beforeEach(({ staff }) => setCrisis(staff, BERRE.id, { level: 'active' }));
 
-  test('a resident receives the notification that the agent confirmed', async ({ staff, openAgent, openResident }) => {
+  test('a resident receives the notification that the agent confirmed', async ({
+    staff,
+    openAgent,
+    openResident,
+  }) => {
     const resident = await openResident({ notificationPermission: 'granted' });
     await expectRegisteredDeviceCount(staff, BERRE.id, 1);
     const agent = await openAgent();
@@ -103,7 +120,10 @@ test.describe('during a crisis', () => {
     expect((await fetchSnapshot(staff, BERRE.id)).events).toHaveLength(1);
   });
 
-  test('a draft is published after an expired session and a kill', async ({ server, openAgent }) => {
+  test('a draft is published after an expired session and a kill', async ({
+    server,
+    openAgent,
+  }) => {
     const agent = await openAgent();
     await agent.fillEvent();
     await agent.pressButton(SUBMIT_LABEL);
@@ -128,11 +148,16 @@ test.describe('during a crisis', () => {
     await agent.getControl('radio', 'Full').click();
 
     await expect(agent.getControl('radio', 'Full')).toBeChecked();
-    await expect.poll(() => fetchSnapshot(staff, BERRE.id)).toMatchObject({ shelters: [{ status: 'full' }] });
+    await expect
+      .poll(() => fetchSnapshot(staff, BERRE.id))
+      .toMatchObject({ shelters: [{ status: 'full' }] });
   });
 });
 
-test('an exercise that ends during the confirmation publishes nothing real', async ({ staff, openAgent }) => {
+test('an exercise that ends during the confirmation publishes nothing real', async ({
+  staff,
+  openAgent,
+}) => {
   await setCrisis(staff, BERRE.id, { level: 'active', isExercise: true });
   const agent = await openAgent();
   await agent.fillEvent();

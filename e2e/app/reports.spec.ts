@@ -16,7 +16,10 @@ test('the Map has no Report button while reporting is off', async ({ staff, open
   await expect(resident.getControl('button', 'Report')).toBeHidden();
 });
 
-test('a photo report made offline is Queued, then Pending on reconnection', async ({ staff, openResident }) => {
+test('a photo report made offline is Queued, then Pending on reconnection', async ({
+  staff,
+  openResident,
+}) => {
   const resident = await openResident();
   await resident.fillReport('Flooded road');
   await resident.phone.setOnline(false);
@@ -27,10 +30,15 @@ test('a photo report made offline is Queued, then Pending on reconnection', asyn
   await resident.phone.setOnline(true);
 
   await resident.expectText('Pending');
-  expect(await fetchReports(staff)).toMatchObject([{ note: 'Flooded road', photoUrl: expect.any(String) }]);
+  expect(await fetchReports(staff)).toMatchObject([
+    { note: 'Flooded road', photoUrl: expect.any(String) },
+  ]);
 });
 
-test('a queued report survives a kill with its photo, and is stored once', async ({ staff, openResident }) => {
+test('a queued report survives a kill with its photo, and is stored once', async ({
+  staff,
+  openResident,
+}) => {
   const resident = await openResident();
   await resident.fillReport('Flooded road');
   await resident.phone.setOnline(false);
@@ -48,7 +56,11 @@ test('a queued report survives a kill with its photo, and is stored once', async
   expect(await fetchReports(staff)).toMatchObject([{ photoUrl: expect.any(String) }]);
 });
 
-test('a headless task sends a report queued while the server was down', async ({ server, staff, openResident }) => {
+test('a headless task sends a report queued while the server was down', async ({
+  server,
+  staff,
+  openResident,
+}) => {
   const resident = await openResident();
   await resident.fillReport('Flooded road');
   await server.stop('SIGKILL');
@@ -62,7 +74,11 @@ test('a headless task sends a report queued while the server was down', async ({
   expect(await fetchReports(staff)).toHaveLength(1);
 });
 
-test('an accepted report shows Accepted to its author and appears on other maps', async ({ staff, openResident, openAgent }) => {
+test('an accepted report shows Accepted to its author and appears on other maps', async ({
+  staff,
+  openResident,
+  openAgent,
+}) => {
   await publishWarning(staff, [BERRE.id], { level: 'yellow' });
   const author = await openResident({ notificationPermission: 'granted' });
   await author.submitPhotoReport('Flooded road');
@@ -81,7 +97,10 @@ test('an accepted report shows Accepted to its author and appears on other maps'
   await viewer.expectText('Flooded road');
 });
 
-test('a rejected report shows Rejected and the reason to its author', async ({ openResident, openAgent }) => {
+test('a rejected report shows Rejected and the reason to its author', async ({
+  openResident,
+  openAgent,
+}) => {
   const author = await openResident();
   await author.submitPhotoReport('Flooded road');
   const agent = await openAgent();
@@ -94,7 +113,10 @@ test('a rejected report shows Rejected and the reason to its author', async ({ o
   await author.expectText('Reason: A team is already there.');
 });
 
-test('only the queue of the pin’s municipality gets the report', async ({ staff, openResident }) => {
+test('only the queue of the pin’s municipality gets the report', async ({
+  staff,
+  openResident,
+}) => {
   await setReporting(staff, SALON.id, true);
   const resident = await openResident({ municipalityId: BERRE.id, position: SALON.position });
   await resident.fillReport('Flooded road');
@@ -106,7 +128,10 @@ test('only the queue of the pin’s municipality gets the report', async ({ staf
   expect(await fetchReports(staff, BERRE.id)).toEqual([]);
 });
 
-test('a report refused because reporting closed is sent on Retry', async ({ staff, openResident }) => {
+test('a report refused because reporting closed is sent on Retry', async ({
+  staff,
+  openResident,
+}) => {
   const resident = await openResident();
   await resident.fillReport('Flooded road');
   await setReporting(staff, BERRE.id, false);

@@ -28,7 +28,10 @@ defineReportScenario('agent review', async ({ app, server, staff, captureState }
   const { agent, common, reports, vocabulary } = app.texts;
   await setCrisis(staff, BERRE.id, { level: 'active' });
   await publishEvent(staff, BERRE, { lat: 43.5, lng: 5.19 });
-  await submitReport(server, { themeId: 'other', note: 'Câble au sol devant l’école. '.repeat(17) });
+  await submitReport(server, {
+    themeId: 'other',
+    note: 'Câble au sol devant l’école. '.repeat(17),
+  });
   await submitReport(server, { note: 'Le fossé déborde.' });
   await submitReport(server, { themeId: 'technological', note: 'Forte odeur près du stade.' });
   await app.submitPhotoReport(FLOOD_NOTE);
@@ -88,7 +91,10 @@ defineReportScenario('agent event editor', async ({ app, server, staff, captureS
 
 defineReportScenario('agent exercise and shelters', async ({ app, staff, captureState }) => {
   const { agent, vocabulary } = app.texts;
-  await createOpenShelter(staff, BERRE.id, { ...SHELTER, name: 'Salle polyvalente du centre-ville' });
+  await createOpenShelter(staff, BERRE.id, {
+    ...SHELTER,
+    name: 'Salle polyvalente du centre-ville',
+  });
   await setCrisis(staff, BERRE.id, { level: 'active', isExercise: true });
   await createOpenShelter(staff, BERRE.id, SHELTER);
   await app.signIn('editeur.berre');

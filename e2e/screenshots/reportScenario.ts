@@ -18,10 +18,17 @@ interface ReportScenarioContext {
 }
 
 /** A scenario on one phone in Berre-l’Étang, where reporting is open. */
-export function defineReportScenario(title: string, runScenario: (context: ReportScenarioContext) => Promise<void>): void {
+export function defineReportScenario(
+  title: string,
+  runScenario: (context: ReportScenarioContext) => Promise<void>,
+): void {
   definePhoneScenario(title, async ({ server, staff, openPhone, selectText, captureScreen }) => {
     await setReporting(staff, BERRE.id, true);
-    const phone = await openPhone({ locationMode: 'foreground', position: BERRE.position, notificationPermission: 'granted' });
+    const phone = await openPhone({
+      locationMode: 'foreground',
+      position: BERRE.position,
+      notificationPermission: 'granted',
+    });
     const app = new ReportScreens(phone, selectText(fr, en));
     await runScenario({
       app,

@@ -31,7 +31,11 @@ defineReportScenario('report form', async ({ app, captureState }) => {
 defineReportScenario('report form refusals', async ({ app, staff, captureState }) => {
   const { common, reports } = app.texts;
   await app.openReportForm();
-  await app.phone.updateDevice({ position: null, locationPermission: 'blocked', photoPickerOutcome: 'permissionDenied' });
+  await app.phone.updateDevice({
+    position: null,
+    locationPermission: 'blocked',
+    photoPickerOutcome: 'permissionDenied',
+  });
   await app.chooseTheme();
   await app.pressButton(reports.pin.usePosition, common.continue);
   await captureState('report-location-refused', reports.pin.failure.permissionDenied);
@@ -61,7 +65,10 @@ defineReportScenario('my reports', async ({ app, staff, captureState }) => {
   }
   const [, accepted, rejected] = await fetchReports(staff);
   await reviewReport(staff, accepted.id, { status: 'accepted' });
-  await reviewReport(staff, rejected.id, { status: 'rejected', rejectReason: 'Déjà signalé, une équipe est sur place.' });
+  await reviewReport(staff, rejected.id, {
+    status: 'rejected',
+    rejectReason: 'Déjà signalé, une équipe est sur place.',
+  });
   await app.phone.page.route('**/devices/*/reports/*', route => route.abort());
   await app.submitPhotoReport(FLOOD_NOTE);
   await app.expectText(vocabulary.reportStatus.rejected);
@@ -80,6 +87,9 @@ defineReportScenario('public report', async ({ app, staff, captureState }) => {
   await app.pressButton(common.back);
   await app.phone.page.getByTestId('map-marker').click();
   await captureState('report-detail', reports.detail.unofficialTitle);
-  await staff.POST('/staff/reports/{id}/withdraw', { params: { path: { id } }, body: { rejectReason: 'La route est rouverte.' } });
+  await staff.POST('/staff/reports/{id}/withdraw', {
+    params: { path: { id } },
+    body: { rejectReason: 'La route est rouverte.' },
+  });
   await captureState('report-detail-withdrawn', reports.detail.missingTitle);
 });

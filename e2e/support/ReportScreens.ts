@@ -20,7 +20,10 @@ export class ReportScreens {
     return this.phone.page.getByText(text, { exact: true }).filter({ visible: true });
   }
 
-  getControl(role: 'button' | 'radio' | 'switch' | 'tab' | 'textbox', name: string | RegExp): Locator {
+  getControl(
+    role: 'button' | 'radio' | 'switch' | 'tab' | 'textbox',
+    name: string | RegExp,
+  ): Locator {
     return this.phone.page.getByRole(role, { name, exact: true });
   }
 
@@ -61,7 +64,10 @@ export class ReportScreens {
   async submitPhotoReport(note: string): Promise<void> {
     await this.fillReport(note);
     await this.addPhoto();
-    await this.pressButton(this.texts.reports.form.submit, this.texts.reports.confirmation.openList);
+    await this.pressButton(
+      this.texts.reports.form.submit,
+      this.texts.reports.confirmation.openList,
+    );
   }
 
   openAgentArea(): Promise<void> {
@@ -91,9 +97,13 @@ export class ReportScreens {
     await this.pressButton(agent.events.create);
     await this.getControl('radio', vocabulary.category.technological).click();
     await this.getControl('radio', vocabulary.severity[4]).click();
-    await this.getControl('textbox', agent.editor.titleFr).fill('Fuite de gaz sur le site industriel');
+    await this.getControl('textbox', agent.editor.titleFr).fill(
+      'Fuite de gaz sur le site industriel',
+    );
     await this.selectOption(agent.editor.instruction, vocabulary.instruction.shelterIndoors);
-    await this.getControl('textbox', agent.editor.descriptionFr).fill('Un nuage se déplace vers le sud.');
+    await this.getControl('textbox', agent.editor.descriptionFr).fill(
+      'Un nuage se déplace vers le sud.',
+    );
     await this.pressButton(agent.editor.useCenter);
   }
 }

@@ -13,13 +13,13 @@ import { StaffEventCard } from '../../components/agent/StaffEventCard';
 import { useStaffAction } from '../../components/agent/useStaffAction';
 import {
   Button,
+  ConnectionNotice,
   FieldError,
   Header,
   ListScreen,
   Notice,
   SegmentedControl,
 } from '../../components/common';
-import { StaleNotice } from '../../components/reports/StaleNotice';
 import { usePolling } from '../../hooks/usePolling';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useAlerts } from '../../hooks/useSituation';
@@ -115,7 +115,7 @@ export function AgentHomeScreen({
             onChange={value => navigation.replaceParams({ tab: value })}
           />
           {outcome && <OutcomeNotice outcome={outcome} />}
-          {hasFailed && rows.length > 0 && <StaleNotice onRetry={() => void refresh()} />}
+          {hasFailed && rows.length > 0 && <ConnectionNotice onRetry={refresh} />}
           {tab === 'events' && !canPublish && (
             <Notice icon="lock-outline" message={t('agent.errors.crisisRequired')} />
           )}

@@ -8,6 +8,7 @@ import {
   AppText,
   Badge,
   Button,
+  ConnectionNotice,
   EmptyState,
   Header,
   Notice,
@@ -16,7 +17,6 @@ import {
 } from '../../components/common';
 import { ReportPhoto } from '../../components/reports/ReportPhoto';
 import { ReportSummary } from '../../components/reports/ReportSummary';
-import { StaleNotice } from '../../components/reports/StaleNotice';
 import { useAppSelector } from '../../hooks/useStore';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { AgentScreenProps } from '../../navigation/agentRoutes';
@@ -86,7 +86,7 @@ export function ReviewScreen({ route }: AgentScreenProps<'Review'>): ReactElemen
       }
     >
       {outcome && <OutcomeNotice outcome={outcome} />}
-      {hasPollFailed && <StaleNotice onRetry={() => void refresh()} />}
+      {hasPollFailed && <ConnectionNotice onRetry={refresh} />}
       {report && <ReviewDetails report={report} />}
       {report === undefined && <SkeletonList />}
       {report === null && (

@@ -1,9 +1,15 @@
 import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { ConfirmationSheet, EmptyState, Header, ListScreen, Notice } from '../../components/common';
+import {
+  ConfirmationSheet,
+  ConnectionNotice,
+  EmptyState,
+  Header,
+  ListScreen,
+  Notice,
+} from '../../components/common';
 import { OwnReportCard } from '../../components/reports/OwnReportCard';
-import { StaleNotice } from '../../components/reports/StaleNotice';
 import { usePolling } from '../../hooks/usePolling';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
@@ -32,7 +38,7 @@ export function MyReportsScreen({ navigation }: RootScreenProps<'MyReports'>): R
 
   const notices = (
     <>
-      {isStale && <StaleNotice updatedAt={refreshedAt} onRetry={() => void refresh()} />}
+      {isStale && <ConnectionNotice updatedAt={refreshedAt} onRetry={refresh} />}
       {hasDraft && (
         <Notice
           icon="pencil-outline"

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PublicReport } from '../../api/schema';
 import {
+  ConnectionNotice,
   EmergencyCall,
   EmptyState,
   ErrorState,
@@ -13,7 +14,6 @@ import {
 import { StaticMap } from '../../components/map/StaticMap';
 import { ReportPhoto } from '../../components/reports/ReportPhoto';
 import { ReportSummary } from '../../components/reports/ReportSummary';
-import { StaleNotice } from '../../components/reports/StaleNotice';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useSituation } from '../../hooks/useSituation';
 import { usePosition } from '../../hooks/useSystem';
@@ -79,9 +79,7 @@ export function ReportDetailScreen({ route }: RootScreenProps<'ReportDetail'>): 
 
   return (
     <Screen header={<Header title={t('reports.detail.title')} />} onRefresh={refreshSnapshot}>
-      {report && isStale && (
-        <StaleNotice updatedAt={confirmedAt} onRetry={() => void refreshSnapshot()} />
-      )}
+      {report && isStale && <ConnectionNotice updatedAt={confirmedAt} onRetry={refreshSnapshot} />}
       {report ? (
         <ReportDetails report={report} municipalityId={municipalityId} />
       ) : (

@@ -112,10 +112,6 @@ export const reports: typeof fr = {
     invalidPhoto: 'The server refused the photo.',
     refused: 'The server refused the request. If it happens again, call the town hall.',
   },
-  stale: {
-    unreachable: 'The server is not answering',
-    message: 'This may be out of date.',
-  },
   list: {
     title: 'My reports',
     emptyTitle: 'No reports',

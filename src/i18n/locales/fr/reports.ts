@@ -111,10 +111,6 @@ export const reports = {
     invalidPhoto: 'Le serveur a refusé la photo.',
     refused: 'Le serveur a refusé l’envoi. Si cela se répète, appelez la mairie.',
   },
-  stale: {
-    unreachable: 'Le serveur ne répond pas',
-    message: 'Ces informations ne sont peut-être plus à jour.',
-  },
   list: {
     title: 'Mes signalements',
     emptyTitle: 'Aucun signalement',
