@@ -1,9 +1,11 @@
-//! CAP messages and their Atom feed.
+//! CAP 1.2 messages about events, and their Atom feed.
 
-use utoipa_axum::router::OpenApiRouter;
+mod feed;
+mod message;
+mod routes;
+mod store;
+mod wording;
+mod xml;
 
-use crate::state::AppState;
-
-pub fn routes() -> OpenApiRouter<AppState> {
-    OpenApiRouter::new()
-}
+pub use routes::routes;
+pub use store::record_cap_messages;

@@ -28,6 +28,10 @@ impl LocalizedText {
         lang.select(&self.fr, self.en.as_ref().unwrap_or(&self.fr))
     }
 
+    pub fn has_translation(&self, lang: Lang) -> bool {
+        lang == Lang::Fr || self.en.is_some()
+    }
+
     /// Normalizes both texts. French is required, and blank English becomes `None`.
     pub fn validate(&self, field: &str, rule: TextRule) -> AppResult<Self> {
         Ok(Self {

@@ -61,6 +61,14 @@ pub fn validate_optional_text(
     Ok((!trimmed.is_empty()).then(|| trimmed.to_owned()))
 }
 
+/// Keeps `max_length` characters, and marks a cut with an ellipsis.
+pub fn truncate_text(text: &str, max_length: usize) -> String {
+    match text.char_indices().nth(max_length) {
+        Some((byte_index, _)) => format!("{}…", text[..byte_index].trim_end()),
+        None => text.to_owned(),
+    }
+}
+
 #[cfg(test)]
 mod tests {
     use super::*;

@@ -12,6 +12,7 @@ use super::queries::attach_updates;
 use super::types::Event;
 use crate::accounts::Staff;
 use crate::audit_log::{AuditRecord, format_summary, record_actions};
+use crate::cap::record_cap_messages;
 use crate::common::localized_text::LocalizedText;
 use crate::common::timestamp::get_current_time;
 use crate::error::AppResult;
@@ -125,8 +126,8 @@ impl EventChange {
     }
 }
 
-/// Writes `changes` with their audit entries and notifications, and records the change of the
-/// snapshot. `municipality` is locked, and in its state after the change.
+/// Writes `changes` with their audit entries, CAP messages and notifications, and records the change
+/// of the snapshot. `municipality` is locked, and in its state after the change.
 pub async fn save_event_changes(
     transaction: &impl ConnectionTrait,
     staff: &Staff,
@@ -153,6 +154,7 @@ pub async fn save_event_changes(
     record_change(transaction, &[&municipality.id]).await?;
 
     let events = attach_updates(transaction, rows).await?;
+    record_cap_messages(transaction, &events).await?;
     let triggers = changes
         .iter()
         .map(EventChange::get_trigger)

@@ -16,7 +16,7 @@ use crate::state::AppState;
 pub use images::{ImageWorkers, decode_image, encode_image, scale_down};
 pub use routes::routes;
 pub use storage::{Directory, FileStorage, StagedFile};
-pub use upload::{SpooledFile, UploadLimit};
+pub use upload::{FileForm, SpooledFile, UploadLimit};
 
 /// Runs once, before the server listens.
 pub async fn prepare_storage(state: &AppState) -> AppResult<()> {

@@ -11,7 +11,7 @@ use utoipa_axum::routes;
 use uuid::Uuid;
 
 use super::service::store_file;
-use super::{Directory, FileStorage, SpooledFile, UploadLimit, format_file_url};
+use super::{Directory, FileForm, UploadLimit, format_file_url};
 use crate::accounts::Staff;
 use crate::error::{AppError, AppResult};
 use crate::http::extract::{Json, Multipart, Path};
@@ -22,13 +22,6 @@ const FILE_LIMIT: UploadLimit = UploadLimit {
     max_mebibytes: 50,
 };
 const CACHE_CONTROL: &str = "public, max-age=31536000, immutable";
-
-#[derive(ToSchema)]
-struct FileForm {
-    /// A PDF, JPEG or PNG file of at most 50 MiB.
-    #[schema(value_type = String, format = Binary)]
-    file: SpooledFile,
-}
 
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
@@ -45,7 +38,7 @@ pub fn routes() -> OpenApiRouter<AppState> {
         .routes(routes!(get_file))
 }
 
-/// Upload a file for an info item or an article
+/// Upload a PDF, JPEG or PNG file of at most 50 MiB for an info item or an article
 #[utoipa::path(
     post,
     path = "/staff/files",
@@ -58,7 +51,8 @@ async fn upload_file(
     multipart: Multipart,
 ) -> AppResult<(StatusCode, Json<StoredFile>)> {
     staff.require_role(Role::Editor)?;
-    let FileForm { file: upload } = read_file_form(&state.files, multipart).await?;
+    let FileForm { file: upload } =
+        FileForm::from_multipart(&state.files, multipart, FILE_LIMIT).await?;
     let row = store_file(&state, upload.file).await?;
     let file = StoredFile {
         id: row.id,
@@ -86,18 +80,4 @@ async fn get_file(
         .files
         .serve_file(request, Directory::Files, id, file_type, CACHE_CONTROL)
         .await
-}
-
-async fn read_file_form(
-    storage: &FileStorage,
-    Multipart(mut multipart): Multipart,
-) -> AppResult<FileForm> {
-    let convert_error = |error| FILE_LIMIT.convert_error(error);
-    while let Some(field) = multipart.next_field().await.map_err(convert_error)? {
-        if field.name() == Some(FILE_LIMIT.field) {
-            let file = SpooledFile::from_field(storage, field, FILE_LIMIT).await?;
-            return Ok(FileForm { file });
-        }
-    }
-    Err(AppError::validation(FILE_LIMIT.field, "is required"))
 }

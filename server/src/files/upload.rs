@@ -5,10 +5,12 @@ use axum::extract::multipart::{Field, MultipartError};
 use axum::http::StatusCode;
 use tokio::fs::File;
 use tokio::io::AsyncWriteExt;
+use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::storage::{Directory, FileStorage, StagedFile};
 use crate::error::{AppError, AppResult, ErrorCode};
+use crate::http::extract::Multipart;
 
 const MEBIBYTE: usize = 1024 * 1024;
 const WRITE_BUFFER_BYTES: usize = 64 * 1024;
@@ -57,6 +59,30 @@ impl SpooledFile {
             while let Ok(Some(_)) = field.chunk().await {}
         }
         result
+    }
+}
+
+/// A multipart form with a single file.
+#[derive(ToSchema)]
+pub struct FileForm {
+    #[schema(value_type = String, format = Binary)]
+    pub file: SpooledFile,
+}
+
+impl FileForm {
+    pub async fn from_multipart(
+        storage: &FileStorage,
+        Multipart(mut multipart): Multipart,
+        limit: UploadLimit,
+    ) -> AppResult<Self> {
+        let convert_error = |error| limit.convert_error(error);
+        while let Some(field) = multipart.next_field().await.map_err(convert_error)? {
+            if field.name() == Some(limit.field) {
+                let file = SpooledFile::from_field(storage, field, limit).await?;
+                return Ok(Self { file });
+            }
+        }
+        Err(AppError::validation(limit.field, "is required"))
     }
 }
 

@@ -26,9 +26,12 @@ pub struct CachedBody {
 
 impl CachedBody {
     pub fn from_json(value: &impl Serialize) -> AppResult<Self> {
-        let body = serde_json::to_vec(value)?;
+        Self::from_bytes(JSON_CONTENT_TYPE, serde_json::to_vec(value)?)
+    }
+
+    pub fn from_bytes(content_type: &'static str, body: Vec<u8>) -> AppResult<Self> {
         let etag = compute_etag(&body)?;
-        Self::new(JSON_CONTENT_TYPE, body.into(), etag)
+        Self::new(content_type, body.into(), etag)
     }
 
     pub fn new(content_type: &'static str, body: Bytes, etag: HeaderValue) -> AppResult<Self> {

@@ -41,8 +41,17 @@ pub fn strip_byte_order_mark(bytes: &[u8]) -> &[u8] {
 /// Parses one JSON document. An error names the path of the value at fault, and its line.
 pub fn parse_json<'a, T: Deserialize<'a>>(bytes: &'a [u8]) -> Result<T, ImportError> {
     let mut deserializer = serde_json::Deserializer::from_slice(require_content(bytes)?);
-    let value = serde_path_to_error::deserialize(&mut deserializer)
-        .map_err(|error| ImportError::at("invalid JSON", error))?;
+    let value = serde_path_to_error::deserialize(&mut deserializer).map_err(|error| {
+        let is_truncated = error.inner().is_eof();
+        ImportError::at(
+            if is_truncated {
+                "truncated JSON"
+            } else {
+                "invalid JSON"
+            },
+            error,
+        )
+    })?;
     deserializer
         .end()
         .map_err(|error| ImportError::at("invalid JSON", error))?;

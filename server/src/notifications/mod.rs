@@ -20,4 +20,4 @@ pub use service::{
 };
 pub use subject::{Subject, SubjectId};
 pub use types::NotificationPreview;
-pub use wording::format_warning_headline;
+pub use wording::{format_local_time, format_title, format_warning_headline, format_warning_level};

@@ -1,10 +1,12 @@
 //! The French and English text of notifications.
 
+use chrono::{DateTime, Utc};
 use chrono_tz::Tz;
-use entity::alerts::{NotificationKind, WarningKind, warning};
+use entity::alerts::{NotificationKind, WarningKind, WarningLevel, warning};
 use entity::territory::Lang;
 
 use crate::common::localized_text::LocalizedText;
+use crate::common::text::truncate_text;
 use crate::common::vocabulary::{Section, get_exercise_label, get_label};
 use crate::events::Event;
 
@@ -29,27 +31,31 @@ pub fn format_title(
     title + headline
 }
 
-pub fn format_warning_headline(lang: Lang, warning: &warning::Model) -> String {
-    let level_section = match warning.kind {
+pub fn format_warning_level(lang: Lang, kind: WarningKind, level: WarningLevel) -> String {
+    let section = match kind {
         WarningKind::Weather => Section::WeatherLevel,
         WarningKind::ForestFire => Section::ForestFireLevel,
     };
-    let level = get_label(lang, level_section, warning.level);
+    get_label(lang, section, level)
+}
+
+pub fn format_warning_headline(lang: Lang, warning: &warning::Model) -> String {
+    let level = format_warning_level(lang, warning.kind, warning.level);
     let hazard = get_label(lang, Section::Hazard, warning.hazard);
     format!("{level} – {hazard}")
 }
 
 /// Gives dates instead of "today", because a notification stays on screen past midnight.
-pub fn format_warning_period(lang: Lang, warning: &warning::Model, time_zone: Tz) -> String {
+pub fn format_local_time(lang: Lang, time: DateTime<Utc>, time_zone: Tz) -> String {
     let time_format = lang.select("%d/%m à %H:%M", "%-d %b at %H:%M");
-    let start = warning
-        .valid_from
-        .with_timezone(&time_zone)
-        .format(time_format);
-    let end = warning
-        .valid_to
-        .with_timezone(&time_zone)
-        .format(time_format);
+    time.with_timezone(&time_zone)
+        .format(time_format)
+        .to_string()
+}
+
+pub fn format_warning_period(lang: Lang, warning: &warning::Model, time_zone: Tz) -> String {
+    let start = format_local_time(lang, warning.valid_from, time_zone);
+    let end = format_local_time(lang, warning.valid_to, time_zone);
     match lang {
         Lang::Fr => format!("Du {start} au {end} (heure locale)"),
         Lang::En => format!("From {start} to {end} (local time)"),
@@ -59,7 +65,7 @@ pub fn format_warning_period(lang: Lang, warning: &warning::Model, time_zone: Tz
 pub fn format_event_headline(lang: Lang, kind: NotificationKind, event: &Event) -> String {
     if kind == NotificationKind::AllClear {
         lang.select("Fin d’alerte", "All clear").to_owned()
-    } else if has_translation(lang, &event.title) {
+    } else if event.title.has_translation(lang) {
         event.title.get(lang).to_owned()
     } else {
         format!(
@@ -84,8 +90,8 @@ pub fn format_event_body(lang: Lang, kind: NotificationKind, event: &Event) -> S
 
     let mut french_excerpts = Vec::new();
     for text in list_body_texts(lang, kind, event) {
-        let excerpt = truncate_text(text.get(lang));
-        if has_translation(lang, text) {
+        let excerpt = truncate_text(text.get(lang), MAX_EXCERPT_LENGTH);
+        if text.has_translation(lang) {
             lines.push(excerpt);
         } else {
             french_excerpts.push(excerpt);
@@ -120,21 +126,10 @@ fn list_body_texts(lang: Lang, kind: NotificationKind, event: &Event) -> Vec<&Lo
         texts.push(&event.title);
         texts.extend(closing_update.map(|update| &update.text));
     } else {
-        if !has_translation(lang, &event.title) {
+        if !event.title.has_translation(lang) {
             texts.push(&event.title);
         }
         texts.push(latest_update.map_or(&event.description, |update| &update.text));
     }
     texts
-}
-
-fn has_translation(lang: Lang, text: &LocalizedText) -> bool {
-    lang == Lang::Fr || text.en.is_some()
-}
-
-fn truncate_text(text: &str) -> String {
-    match text.char_indices().nth(MAX_EXCERPT_LENGTH) {
-        Some((byte_index, _)) => format!("{}…", text[..byte_index].trim_end()),
-        None => text.to_owned(),
-    }
 }

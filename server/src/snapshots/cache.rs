@@ -10,6 +10,7 @@ use crate::delivery::StreamMessage;
 use crate::error::{AppError, AppResult};
 use crate::http::cached_body::{CachedBody, JSON_CONTENT_TYPE, compute_etag};
 use crate::notifications::NotificationContent;
+use crate::public_page::PublicPage;
 
 const CONFIRMED_AT_HEADER: HeaderName = HeaderName::from_static("x-confirmed-at");
 
@@ -20,6 +21,7 @@ pub struct SnapshotEntry {
     pub notifications: Vec<NotificationContent>,
     pub body: CachedBody,
     pub stream_message: Arc<StreamMessage>,
+    pub public_page: PublicPage,
 }
 
 /// The entries of all municipalities. Immutable: each refresh builds a new set.
@@ -36,6 +38,7 @@ impl SnapshotEntry {
         municipality: Municipality,
         mut snapshot: Snapshot,
         notifications: Vec<NotificationContent>,
+        public_page: PublicPage,
     ) -> AppResult<Self> {
         // The ETag leaves `confirmed_at` out, so that it is equal across rebuilds and replicas.
         let confirmed_at = std::mem::take(&mut snapshot.confirmed_at);
@@ -47,6 +50,7 @@ impl SnapshotEntry {
             municipality,
             snapshot,
             notifications,
+            public_page,
             stream_message: Arc::new(StreamMessage::new("snapshot", &json, etag.clone())),
             body: CachedBody::new(JSON_CONTENT_TYPE, json.into(), etag)?,
         })

@@ -14,9 +14,11 @@ use super::types::{Municipality, Snapshot};
 use crate::common::collections::group_by_key;
 use crate::common::localized_text::LocalizedText;
 use crate::common::timestamp::get_current_time;
+use crate::content::StaffArticle;
 use crate::error::AppResult;
 use crate::events::{Event, list_public_events};
 use crate::notifications::{NotificationContent, SubjectId, list_current_notifications};
+use crate::public_page::{PublicPage, load_linked_articles};
 use crate::reports::{PublicReport, list_public_reports};
 use crate::shelters::{Shelter, list_shelters};
 use crate::state::AppState;
@@ -30,6 +32,7 @@ struct SnapshotRows {
     reports: HashMap<String, Vec<PublicReport>>,
     shelters: HashMap<String, Vec<Shelter>>,
     notifications: HashMap<SubjectId, notification::Model>,
+    linked_articles: Vec<StaffArticle>,
 }
 
 /// Confirms the entries of `previous` that are still current, and builds all the others.
@@ -92,6 +95,7 @@ async fn load_rows(
             .map(|warning| SubjectId::WarningSeries(warning.series_id)),
     );
     Ok(SnapshotRows {
+        linked_articles: load_linked_articles(db, &events, &warnings).await?,
         warnings,
         events: group_by_key(events, |event| event.municipality_id.clone()),
         reports: list_public_reports(db, &ids, now).await?,
@@ -143,7 +147,8 @@ fn build_entry(
         is_exercise: row.is_exercise,
         highest_warning_level: started_warnings.map(|warning| warning.level).max(),
     };
-    SnapshotEntry::new(municipality, snapshot, notifications)
+    let public_page = PublicPage::new(&snapshot, &rows.linked_articles);
+    SnapshotEntry::new(municipality, snapshot, notifications, public_page)
 }
 
 /// A notification is active while it has not ended and its subject is in the snapshot.

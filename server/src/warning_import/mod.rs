@@ -1,17 +1,19 @@
 //! Import of Météo-France bulletins.
+//!
+//! A file is parsed into forecasts (`bulletin`), which are combined with the stored ones into one
+//! timeline per hazard (`timeline`). The stored warnings are then made to match it (`reconcile`).
 
-use utoipa_axum::router::OpenApiRouter;
+mod bulletin;
+mod command;
+mod forest_weather;
+mod issue_time;
+mod reconcile;
+mod routes;
+mod service;
+mod sources;
+mod timeline;
+mod types;
+mod vigilance;
 
-use crate::error::AppResult;
-use crate::state::AppState;
-
-#[derive(clap::Args)]
-pub struct ImportWarningsArgs {}
-
-pub async fn run_import_warnings(_state: &AppState, _args: ImportWarningsArgs) -> AppResult<()> {
-    Ok(())
-}
-
-pub fn routes() -> OpenApiRouter<AppState> {
-    OpenApiRouter::new()
-}
+pub use command::{ImportWarningsArgs, run_import_warnings};
+pub use routes::routes;

@@ -1,6 +1,5 @@
 use axum::extract::State;
 use axum::http::StatusCode;
-use entity::accounts::Role;
 use entity::alerts::WarningLevel;
 use sea_orm::TransactionTrait;
 use utoipa_axum::router::OpenApiRouter;
@@ -38,14 +37,8 @@ async fn list_warnings(
     State(state): State<AppState>,
     Query(query): Query<WarningListQuery>,
 ) -> AppResult<Json<Vec<StaffWarning>>> {
-    let municipality_id = query
-        .municipality_id
-        .as_ref()
-        .or(staff.account.municipality_id.as_ref());
-    if let Some(municipality_id) = municipality_id {
-        staff.authorize(Role::Agent, municipality_id)?;
-    }
-    let scope = municipality_id.map(std::slice::from_ref);
+    let municipality_id = query.authorize_scope(&staff)?;
+    let scope = municipality_id.as_ref().map(std::slice::from_ref);
     let rows = list_unexpired_warnings(&state.db, scope, get_current_time()).await?;
     let warnings = rows.into_iter().map(|row| StaffWarning::new(row, &staff));
     Ok(Json(warnings.collect()))

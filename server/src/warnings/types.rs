@@ -1,4 +1,5 @@
 use chrono::{DateTime, Utc};
+use entity::accounts::Role;
 use entity::alerts::{Hazard, WarningKind, WarningLevel, WarningSource, warning};
 use serde::{Deserialize, Serialize};
 use utoipa::{IntoParams, ToSchema};
@@ -7,6 +8,7 @@ use uuid::Uuid;
 use super::service::authorize_edit;
 use crate::accounts::Staff;
 use crate::common::timestamp::Timestamp;
+use crate::error::AppResult;
 
 /// A warning in one snapshot. It has the same id in each municipality that it covers.
 #[derive(Serialize, ToSchema)]
@@ -70,6 +72,19 @@ pub struct WarningListQuery {
     pub municipality_id: Option<String>,
 }
 
+impl WarningListQuery {
+    /// Returns the requested municipality, or else the caller's own. `None` means all of them.
+    pub fn authorize_scope(self, staff: &Staff) -> AppResult<Option<String>> {
+        let municipality_id = self
+            .municipality_id
+            .or_else(|| staff.account.municipality_id.clone());
+        if let Some(municipality_id) = &municipality_id {
+            staff.authorize(Role::Agent, municipality_id)?;
+        }
+        Ok(municipality_id)
+    }
+}
+
 impl Warning {
     pub fn new(row: &warning::Model, municipality_id: &str) -> Self {
         Self {
@@ -105,7 +120,7 @@ impl StaffWarning {
     }
 }
 
-fn get_article_id(hazard: Hazard) -> Option<&'static str> {
+pub fn get_article_id(hazard: Hazard) -> Option<&'static str> {
     match hazard {
         Hazard::Wind | Hazard::Thunderstorm => Some("storm"),
         Hazard::RainFlood | Hazard::RiverFlood | Hazard::CoastalFlood => Some("flood"),

@@ -14,6 +14,8 @@ pub enum ArticleScope<'a> {
     OwnedBy(&'a str),
     /// Shared, or owned by this municipality.
     AvailableTo(&'a str),
+    /// The articles with these ids, and every municipality's copy of them.
+    WithCopies(&'a [&'a str]),
 }
 
 impl ArticleScope<'_> {
@@ -23,6 +25,9 @@ impl ArticleScope<'_> {
             Self::Shared => owner.is_null(),
             Self::OwnedBy(municipality_id) => owner.eq(municipality_id),
             Self::AvailableTo(municipality_id) => owner.is_null().or(owner.eq(municipality_id)),
+            Self::WithCopies(ids) => article::Column::Id
+                .is_in(ids.to_vec())
+                .or(article::Column::SourceArticleId.is_in(ids.to_vec())),
         }
     }
 }

@@ -84,7 +84,7 @@ impl From<article_translation::Model> for ArticleTranslation {
 }
 
 /// An article with all its translations.
-#[derive(Serialize, ToSchema)]
+#[derive(Clone, Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct StaffArticle {
     pub id: String,

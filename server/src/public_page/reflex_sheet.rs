@@ -1,0 +1,63 @@
+use std::collections::HashSet;
+
+use entity::alerts::{WarningLevel, warning};
+use sea_orm::ConnectionTrait;
+
+use crate::content::{ArticleScope, StaffArticle, list_articles};
+use crate::error::AppResult;
+use crate::events::Event;
+use crate::snapshots::Snapshot;
+use crate::warnings::get_article_id;
+
+/// Loads the articles that `events` and `warnings` link to, with the municipalities' copies.
+pub async fn load_linked_articles(
+    db: &impl ConnectionTrait,
+    events: &[Event],
+    warnings: &[warning::Model],
+) -> AppResult<Vec<StaffArticle>> {
+    let mut ids: HashSet<_> = events
+        .iter()
+        .filter_map(|event| event.article_id.as_deref())
+        .collect();
+    ids.extend(
+        warnings
+            .iter()
+            .filter_map(|warning| get_article_id(warning.hazard)),
+    );
+    if ids.is_empty() {
+        return Ok(Vec::new());
+    }
+    list_articles(db, ArticleScope::WithCopies(&Vec::from_iter(ids))).await
+}
+
+/// Selects the article of the most important alert: a real event, a warning, then an exercise.
+pub fn select_article<'a>(
+    snapshot: &Snapshot,
+    articles: &'a [StaffArticle],
+) -> Option<&'a StaffArticle> {
+    let find_event = |is_exercise| {
+        snapshot
+            .events
+            .iter()
+            .find(|event| event.closed_at.is_none() && event.is_exercise == is_exercise)
+    };
+    let warning = snapshot
+        .warnings
+        .iter()
+        .find(|warning| warning.level > WarningLevel::Green);
+    // An event with no article gets none: the sheet of a lesser alert could contradict it.
+    let article_id = match (find_event(false), warning) {
+        (Some(event), _) => event.article_id.as_deref(),
+        (None, Some(warning)) => warning.article_id,
+        (None, None) => find_event(true)?.article_id.as_deref(),
+    }?;
+
+    let is_own_copy = |article: &&StaffArticle| {
+        article.municipality_id.as_ref() == Some(&snapshot.municipality_id)
+            && article.source_article_id.as_deref() == Some(article_id)
+    };
+    articles
+        .iter()
+        .find(is_own_copy)
+        .or_else(|| articles.iter().find(|article| article.id == article_id))
+}
