@@ -16,7 +16,7 @@ export const DARK_MAP_COLORS: MapColors = {
   zoneFill: 'rgba(248, 113, 113, 0.22)',
 };
 
-export type MarkerVariant = EventCategory | 'exercise' | 'shelter' | 'report';
+export type MarkerVariant = EventCategory | 'exercise' | 'shelter' | 'exerciseShelter' | 'report';
 
 function createSolidTone(background: string): Tone {
   return { background, foreground: LIGHT_COLORS.onSolid };
@@ -30,6 +30,7 @@ export const MARKER_TONES: Record<MarkerVariant, Tone> = {
   health: createSolidTone(LIGHT_TONES.health.foreground),
   exercise: LIGHT_TONES.exercise,
   shelter: LIGHT_TONES.confirm,
+  exerciseShelter: LIGHT_TONES.exercise,
   report: { background: LIGHT_COLORS.surface, foreground: LIGHT_TONES.neutral.foreground },
 };
 

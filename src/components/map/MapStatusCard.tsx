@@ -53,30 +53,31 @@ function StaleStatus({
   );
 }
 
-/** An open event is not mapped without a warning, but the card must not look reassuring then. */
-function NoWarningStatus({ openEventCount }: { openEventCount: number }): ReactElement {
+function NoWarningStatus({ hasOpenEvent }: { hasOpenEvent: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const { isLargeText } = useTheme();
+  return (
+    <View style={styles.row}>
+      {!isLargeText && !hasOpenEvent && <IconTile icon="shield-check" tone="success" />}
+      <AppText variant="secondary">
+        <AppText variant="label">{t('map.noWarning.title')}</AppText>
+        {t('map.noWarning.suffix')}
+      </AppText>
+    </View>
+  );
+}
+
+/** An open event is not mapped without a warning, but the Map must not hide that it exists. */
+function UnmappedEventsNotice({ count }: { count: number }): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const { isLargeText } = useTheme();
-  const hasOpenEvent = openEventCount > 0;
   return (
-    <>
-      <View style={styles.row}>
-        {!isLargeText && !hasOpenEvent && <IconTile icon="shield-check" tone="success" />}
-        <AppText variant="secondary">
-          <AppText variant="label">{t('map.noWarning.title')}</AppText>
-          {t('map.noWarning.suffix')}
-        </AppText>
-      </View>
-      {hasOpenEvent && (
-        <Notice
-          tone="warning"
-          icon="alert"
-          title={t('map.unmappedEvents', { count: openEventCount })}
-          onPress={() => navigation.navigate('Tabs', HOME_PARAMS)}
-        />
-      )}
-    </>
+    <Notice
+      tone="warning"
+      icon="alert"
+      title={t('map.unmappedEvents', { count })}
+      onPress={() => navigation.navigate('Tabs', HOME_PARAMS)}
+    />
   );
 }
 
@@ -89,10 +90,17 @@ function StatusContent({ municipalityId }: MapStatusCardProps): ReactElement {
       </SkeletonGroup>
     );
   }
-  if (isStale) {
-    return <StaleStatus municipalityId={municipalityId} confirmedAt={confirmedAt} />;
-  }
-  return <NoWarningStatus openEventCount={openEvents.length} />;
+  const hasOpenEvent = openEvents.length > 0;
+  return (
+    <>
+      {isStale ? (
+        <StaleStatus municipalityId={municipalityId} confirmedAt={confirmedAt} />
+      ) : (
+        <NoWarningStatus hasOpenEvent={hasOpenEvent} />
+      )}
+      {hasOpenEvent && <UnmappedEventsNotice count={openEvents.length} />}
+    </>
+  );
 }
 
 /** Replaces the list while no warning is in force and no crisis is active. */

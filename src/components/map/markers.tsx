@@ -11,6 +11,7 @@ export const MARKER_ICONS: Record<MarkerVariant, IconName> = {
   ...CATEGORY_ICONS,
   exercise: EXERCISE_ICON,
   shelter: 'home-group',
+  exerciseShelter: 'home-group',
   report: 'eye',
 };
 
@@ -38,11 +39,11 @@ export function createMarker(
 }
 
 /** An exercise has a marker of its own, so that it never looks like a real event or shelter. */
-export function getMarkerVariant(item: Event | Shelter): Exclude<MarkerVariant, 'report'> {
-  if (item.isExercise) {
-    return 'exercise';
+export function getMarkerVariant(item: Event | Shelter): MarkerVariant {
+  if ('category' in item) {
+    return item.isExercise ? 'exercise' : item.category;
   }
-  return 'category' in item ? item.category : 'shelter';
+  return item.isExercise ? 'exerciseShelter' : 'shelter';
 }
 
 /** Skips the items that have no radius. */

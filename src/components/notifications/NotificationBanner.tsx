@@ -1,12 +1,13 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, StyleSheet, View } from 'react-native';
+import { Animated, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Notification } from '../../api/schema';
 import { useAnnouncer } from '../../hooks/useAnnouncer';
 import { joinLabels } from '../../i18n/formatText';
 import {
   borderWidth,
+  createStyles,
   CRISIS_ICON,
   durationMs,
   EXERCISE_ICON,
@@ -15,19 +16,20 @@ import {
   type ToneName,
   useTheme,
 } from '../../theme';
-import { AppText, Card, IconButton, type IconName, IconTile, Touchable } from '../common';
+import { AppText, Card, Icon, IconButton, type IconName, Touchable } from '../common';
 
 /** The instruction leads the body, so only the description is ever cut. */
 const MAX_BODY_LINE_COUNT = 4;
 
 type BannerVariant = Notification['channel'] | 'allClear' | 'test' | 'exercise';
 
+/** A channel spans several levels, so only the urgent one takes a level's colour. */
 const APPEARANCES: Record<BannerVariant, { icon: IconName; tone: ToneName }> = {
-  quiet: { icon: 'alert-circle', tone: 'yellow' },
-  normal: { icon: 'alert', tone: 'orange' },
+  quiet: { icon: 'alert-circle', tone: 'navy' },
+  normal: { icon: 'alert', tone: 'navy' },
   urgent: { icon: CRISIS_ICON, tone: 'red' },
-  allClear: { icon: 'check-circle-outline', tone: 'neutral' },
-  test: { icon: 'bell-check-outline', tone: 'info' },
+  allClear: { icon: 'check-circle-outline', tone: 'navy' },
+  test: { icon: 'bell-check-outline', tone: 'navy' },
   exercise: { icon: EXERCISE_ICON, tone: 'exercise' },
 };
 
@@ -53,8 +55,9 @@ export function NotificationBanner({
   onDismiss,
 }: NotificationBannerProps): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { isLargeText, tones } = useTheme();
+  const { isLargeText } = useTheme();
   const { title, body } = notification;
   const { icon, tone } = APPEARANCES[getVariant(notification)];
   const queuedLabel = queuedCount > 0 && t('notifications.more', { count: queuedCount });
@@ -78,36 +81,48 @@ export function NotificationBanner({
       testID="notification-banner"
       style={[styles.container, { top: insets.top + spacing.sm, opacity }]}
     >
-      <Card style={[styles.card, { borderColor: tones[tone].background }]}>
+      <Card tone={tone} style={styles.card}>
         <Touchable
           aria-label={joinLabels(title, body, queuedLabel)}
           onPress={() => onPress()}
           style={styles.content}
         >
-          {!isLargeText && <IconTile icon={icon} tone={tone} />}
+          {!isLargeText && <Icon name={icon} tone={tone} />}
           <View style={styles.texts}>
-            <AppText variant="label">{title}</AppText>
-            <AppText variant="secondary" color="text" numberOfLines={MAX_BODY_LINE_COUNT}>
+            <AppText variant="label" tone={tone}>
+              {title}
+            </AppText>
+            <AppText variant="secondary" tone={tone} numberOfLines={MAX_BODY_LINE_COUNT}>
               {body}
             </AppText>
-            {queuedLabel && <AppText variant="caption">{queuedLabel}</AppText>}
+            {queuedLabel && (
+              <AppText variant="captionStrong" tone={tone}>
+                {queuedLabel}
+              </AppText>
+            )}
           </View>
         </Touchable>
-        <IconButton icon="close" label={t('notifications.dismiss')} onPress={onDismiss} />
+        <IconButton
+          icon="close"
+          tone={tone}
+          label={t('notifications.dismiss')}
+          onPress={onDismiss}
+        />
       </Card>
     </Animated.View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
   container: { position: 'absolute', left: spacing.sm, right: spacing.sm },
   card: {
     flexDirection: 'row',
     gap: 0,
     padding: 0,
     borderWidth: borderWidth.thick,
+    borderColor: colors.onSolid,
     boxShadow: shadow.floating,
   },
   content: { flex: 1, flexDirection: 'row', gap: spacing.md, padding: spacing.md, paddingRight: 0 },
   texts: { flex: 1, gap: spacing.xxs },
-});
+}));

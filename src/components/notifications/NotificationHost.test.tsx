@@ -52,8 +52,9 @@ describe('with notifications refused, the banner', () => {
 
   it('is announced once, even after a wording fix', async () => {
     AccessibilityInfo.announceForAccessibility.mockClear();
-    const { server } = await receiveAlertInSettings('blocked');
+    const { server } = await renderApp({ notificationPermission: 'blocked' });
 
+    await applyChange(() => server.setNotifications([notification]));
     await applyChange(() => server.setNotifications([{ ...notification, body: 'Fixed' }]));
 
     expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([
