@@ -17,7 +17,8 @@ const UPKEEP_INTERVAL: Duration = Duration::from_secs(1);
 
 /// Logs to standard error, at `default_level` unless `RUST_LOG` is set.
 pub fn init_logging(default_level: &str) {
-    let filter = EnvFilter::try_from_default_env().unwrap_or_else(|_| default_level.into());
+    let filter = EnvFilter::try_from_default_env()
+        .unwrap_or_else(|_| format!("{default_level},tokio_cron_scheduler=warn").into());
     tracing_subscriber::fmt()
         .json()
         .flatten_event(true)

@@ -1,4 +1,5 @@
 use std::net::{IpAddr, Ipv6Addr, SocketAddr};
+use std::sync::Once;
 
 use axum::extract::{ConnectInfo, FromRequestParts};
 use axum::http::HeaderMap;
@@ -9,6 +10,9 @@ use crate::error::{AppError, AppResult};
 use crate::state::AppState;
 
 const IPV6_PREFIX_MASK: Ipv6Addr = Ipv6Addr::from_bits(u128::MAX << 64);
+const FORWARDED_FOR: &str = "x-forwarded-for";
+
+static MISSING_PROXY_WARNING: Once = Once::new();
 
 /// The client's IPv4 address or IPv6 /64 prefix. It is a rate-limit key: never store or log it.
 #[derive(Clone, Copy, Hash)]
@@ -22,6 +26,11 @@ impl FromRequestParts<AppState> for ClientAddress {
             .await
             .map_err(AppError::internal)?;
         let proxies = &state.settings.trusted_proxies;
+        if proxies.is_empty() && parts.headers.contains_key(FORWARDED_FOR) {
+            MISSING_PROXY_WARNING.call_once(|| {
+                tracing::warn!("X-Forwarded-For is ignored because TRUSTED_PROXIES is unset");
+            });
+        }
         Ok(Self(resolve_address(peer.ip(), &parts.headers, proxies)))
     }
 }
@@ -30,7 +39,7 @@ impl FromRequestParts<AppState> for ClientAddress {
 /// The client controls every entry to the left of that one.
 fn resolve_address(peer: IpAddr, headers: &HeaderMap, trusted_proxies: &[IpNet]) -> IpAddr {
     let mut entries = headers
-        .get_all("x-forwarded-for")
+        .get_all(FORWARDED_FOR)
         .iter()
         .flat_map(|value| value.as_bytes().split(|byte| *byte == b','));
     let mut address = peer.to_canonical();

@@ -23,6 +23,8 @@ use crate::state::AppState;
 
 /// Absorbs the reconnection of every device after a restart. The kernel caps it at `somaxconn`.
 const BACKLOG: u32 = 65_535;
+/// With hyper's default of about 400 kB, buffers dominate the memory of concurrent uploads.
+const MAX_BUFFER_BYTES: usize = 64 * 1024;
 /// Connections above `MAX_CONNECTIONS` that may wait for their 503. Further ones are closed.
 const MAX_OVERFLOW_CONNECTIONS: u32 = 256;
 const OVERFLOW_TIMEOUT: Duration = Duration::from_secs(5);
@@ -123,7 +125,8 @@ impl ConnectionHandler {
         let mut builder = http1::Builder::new();
         builder
             .timer(TokioTimer::new())
-            .header_read_timeout(timeout);
+            .header_read_timeout(timeout)
+            .max_buf_size(MAX_BUFFER_BYTES);
         let permits = Arc::new(Semaphore::new(max_connections as usize));
         Self {
             router,
