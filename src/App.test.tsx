@@ -3,6 +3,8 @@ import { SALON } from '../dev/demo/municipalities';
 import { applyChange, renderApp } from '../dev/testing/renderApp';
 import { getHeading, pressButton, pressControl } from '../dev/testing/screenActions';
 
+jest.useFakeTimers();
+
 describe('a deep link', () => {
   it('opens its screen above Home on a cold start', async () => {
     await renderApp({ initialUrl: `vigie://municipalities/${SALON.id}` });

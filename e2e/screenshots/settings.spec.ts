@@ -1,5 +1,5 @@
 import { SALON } from '../../dev/demo/municipalities';
-import { getButton, getHeading, scrollToTop } from '../app/residentActions';
+import { getButton, getHeading, openTab, scrollToTop } from '../app/residentActions';
 import { definePhoneScenario } from '../support/screenshots';
 
 definePhoneScenario('Onboarding', async ({ openPhone, selectText, captureScreen }) => {
@@ -56,4 +56,16 @@ definePhoneScenario('Preparedness', async ({ openPhone, selectText, captureScree
   await getButton(phone, selectText('Activer la localisation', 'Turn location on')).click();
   await phone.page.getByText('Latitude').waitFor();
   await captureScreen(phone, 'coordinates');
+});
+
+definePhoneScenario('Recovery', async ({ openPhone, selectText, captureScreen }) => {
+  const phone = await openPhone({ municipalityId: SALON.id });
+  await phone.page.evaluate(() => {
+    window.phone.platform.MapView = () => {
+      throw new Error('MapView failed to render.');
+    };
+  });
+  await openTab(phone, selectText('Carte', 'Map'));
+  await getButton(phone, '112').waitFor();
+  await captureScreen(phone, 'recovery');
 });

@@ -72,7 +72,9 @@ export const LIGHT_COLORS = {
   success: '#047857',
   /** Content on a solid fill that does not change with the scheme. */
   onSolid: WHITE,
-  solidOverlay: 'rgba(0, 0, 0, 0.2)',
+  overlayDark: 'rgba(0, 0, 0, 0.28)',
+  overlayLight: 'rgba(255, 255, 255, 0.5)',
+  illustrationRing: 'rgba(96, 165, 250, 0.14)',
   scrim: 'rgba(15, 23, 42, 0.6)',
   transparent: 'transparent',
 };

@@ -17,7 +17,7 @@ export const size = {
   stepNumber: 28,
   emptyStateIcon: 96,
   illustration: 276,
-  heroCard: 148,
+  heroCard: 150,
   pinMap: 280,
   reviewMap: 200,
   indicatorWidth: 40,

@@ -21,6 +21,7 @@ export type TextVariant =
   | 'display'
   | 'title'
   | 'heading'
+  | 'barTitle'
   | 'label'
   | 'bodyLarge'
   | 'body'
@@ -50,10 +51,11 @@ export function createTypography(fontScale: number): Typography {
 
   const { title, regular, semiBold } = FONT_FAMILIES;
   return {
-    readout: scaleStyle(semiBold, 44, 56, 1.1),
+    readout: scaleStyle(semiBold, 44, 56, 1),
     display: { ...scaleStyle(title, 28, 36, 1.3), letterSpacing: -0.4 },
     title: { ...scaleStyle(title, 24, 32, 1.45), letterSpacing: -0.3 },
     heading: { ...scaleStyle(title, 18, 26, 1.8), letterSpacing: -0.2 },
+    barTitle: { ...scaleStyle(title, 18, 26, 1.4), letterSpacing: -0.2 },
     label: scaleStyle(semiBold, 16, 22),
     bodyLarge: scaleStyle(regular, 16, 24),
     body: scaleStyle(regular, 15, 22),

@@ -73,7 +73,9 @@ export function Button({
       ]}
     >
       {isLoading && <ActivityIndicator aria-hidden color={foreground} />}
-      {icon && !isLoading && <Icon name={icon} size="sm" style={{ color: foreground }} />}
+      {icon && !isLoading && !theme.isLargeText && (
+        <Icon name={icon} size="sm" style={{ color: foreground }} />
+      )}
       <AppText variant="label" align="center" style={{ color: foreground }}>
         {label}
       </AppText>

@@ -37,7 +37,7 @@ export function Header({
       />
       <View style={styles.texts}>
         {title ? (
-          <AppText role="heading" variant="heading" numberOfLines={2} style={styles.title}>
+          <AppText role="heading" variant="barTitle" numberOfLines={2} style={styles.title}>
             {title}
           </AppText>
         ) : null}

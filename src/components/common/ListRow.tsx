@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { Children, type ReactElement, type ReactNode } from 'react';
 import {
   type AccessibilityProps,
   type StyleProp,
@@ -25,7 +25,7 @@ export interface ListRowProps extends AccessibilityProps {
   iconTone?: ToneName;
   /** Replaces `icon`, for example with a thumbnail. */
   leading?: ReactNode;
-  /** `value` and `badge` follow the title, or move below it under large text. */
+  /** `value` and `badge` follow the title, or move below it when the row lacks room. */
   value?: string;
   badge?: BadgeProps;
   /** Defaults to a chevron when the row is pressable. Null removes it. */
@@ -58,8 +58,9 @@ export function ListRow({
   style,
   ...accessibilityProps
 }: ListRowProps): ReactElement {
-  const { isLargeText } = useTheme();
-  const details = (
+  const { isLargeText, isNarrow } = useTheme();
+  const areDetailsStacked = isLargeText || (isNarrow && Boolean(icon ?? leading));
+  const details = (value !== undefined || badge !== undefined) && (
     <>
       {value !== undefined && <AppText variant="secondary">{value}</AppText>}
       {badge && <Badge {...badge} />}
@@ -71,10 +72,10 @@ export function ListRow({
       <View style={styles.texts}>
         <AppText variant={titleVariant}>{title}</AppText>
         {subtitle ? <AppText variant="secondary">{subtitle}</AppText> : null}
-        {isLargeText && details}
-        {children ? <View style={styles.children}>{children}</View> : null}
+        {areDetailsStacked && details && <View style={styles.stackedDetails}>{details}</View>}
+        {Children.toArray(children).length > 0 && <View style={styles.children}>{children}</View>}
       </View>
-      {!isLargeText && details}
+      {!areDetailsStacked && details}
       {trailing}
     </>
   );
@@ -108,6 +109,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   texts: { flex: 1 },
+  stackedDetails: { marginTop: spacing.xs },
   children: { marginTop: spacing.sm, gap: spacing.xs },
   disabled: { opacity: opacity.disabled },
 });

@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { Animated, View } from 'react-native';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
-import { createStyles, durationMs, radius, size, spacing } from '../../theme';
+import { createStyles, durationMs, radius, size, spacing, useTheme } from '../../theme';
 import { ListRow, type ListRowProps } from './ListRow';
 
 const THUMB_TRAVEL = size.toggleWidth - size.toggleThumb - 2 * spacing.xxs;
@@ -32,14 +32,18 @@ interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon
 
 /** The whole row is the switch, for a large target and a single screen reader stop. */
 export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): ReactElement {
+  const { isLargeText } = useTheme();
+  const toggle = <Toggle isOn={value} />;
   return (
     <ListRow
       role="switch"
       aria-checked={value}
       onPress={() => onChange(!value)}
-      trailing={<Toggle isOn={value} />}
+      trailing={!isLargeText && toggle}
       {...rowProps}
-    />
+    >
+      {isLargeText && toggle}
+    </ListRow>
   );
 }
 

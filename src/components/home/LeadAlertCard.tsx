@@ -72,6 +72,7 @@ function LeadAlertCard({
   // The Map tab shows the current municipality only.
   const isOnMap = useCurrentMunicipality().municipalityId === municipalityId && alerts.isMapActive;
   const { background, foreground } = tones[tone];
+  const overlay = foreground === colors.onSolid ? colors.overlayDark : colors.overlayLight;
   const updatedAt = event?.updatedAt ?? alerts.crisisChangedAt;
 
   return (
@@ -120,7 +121,7 @@ function LeadAlertCard({
               label={t('common.tabs.map')}
               aria-label={t('home.openMap')}
               icon="map-outline"
-              colors={{ background: colors.solidOverlay, foreground }}
+              colors={{ background: overlay, foreground }}
               onPress={() => navigation.popTo('Tabs', { screen: 'Map' })}
               style={styles.button}
             />

@@ -13,14 +13,13 @@ import { WarningBanner, WarningRow } from './Warnings';
 
 const MAX_BANNER_COUNT = 2;
 
-function EventList({ events }: { events: Event[] }): ReactElement {
-  return (
-    <CollapsibleList>
-      {events.map(event => (
-        <EventRow key={event.id} event={event} />
-      ))}
-    </CollapsibleList>
-  );
+function renderEventRows(events: Event[]): ReactElement[] {
+  return events.map(event => <EventRow key={event.id} event={event} />);
+}
+
+/** Never collapsed, since each row can hold an instruction. */
+function OpenEvents({ events }: { events: Event[] }): ReactElement | null {
+  return events.length > 0 ? <ListGroup>{renderEventRows(events)}</ListGroup> : null;
 }
 
 /** The highest as banners and the others as rows. None is collapsed. */
@@ -66,13 +65,13 @@ export function SituationPanel({ municipalityId }: { municipalityId: string }): 
     <>
       <SituationStatus municipalityId={municipalityId} />
       {leadCard}
-      {leadCard && <EventList events={realEvents.slice(1)} />}
+      {leadCard && <OpenEvents events={realEvents.slice(1)} />}
       <WarningsInForce warnings={warningsInForce} />
-      {!leadCard && <EventList events={realEvents} />}
+      {!leadCard && <OpenEvents events={realEvents} />}
       {((isExercise && crisisLevel !== 'none') || exerciseEvents.length > 0) && (
         <ExerciseCard {...cardProps} event={exerciseEvents[0]} />
       )}
-      <EventList events={exerciseEvents.slice(1)} />
+      <OpenEvents events={exerciseEvents.slice(1)} />
       {crisisLevel === 'watch' && !isExercise && (
         <Notice
           icon="eye-outline"
@@ -91,7 +90,7 @@ export function SituationPanel({ municipalityId }: { municipalityId: string }): 
       )}
       {endedEvents.length > 0 && (
         <Section variant="overline" title={t('home.ended')}>
-          <EventList events={endedEvents} />
+          <CollapsibleList>{renderEventRows(endedEvents)}</CollapsibleList>
         </Section>
       )}
     </>

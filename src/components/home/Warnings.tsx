@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Warning } from '../../api/schema';
-import { capitalizeText, joinLabels } from '../../i18n/formatText';
+import { capitalizeText, joinLabels, NO_BREAK_SPACE } from '../../i18n/formatText';
 import { getLevelLabel } from '../../i18n/labels';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useRootNavigation } from '../../navigation/routes';
@@ -57,7 +57,7 @@ export function WarningBanner({ warning }: { warning: Warning }): ReactElement {
       {!isLargeText && <Icon name={HAZARD_ICONS[warning.hazard]} size="lg" tone={tone} />}
       <View style={styles.texts}>
         <AppText variant="overline" tone={tone}>
-          {level} · {rank}
+          {level} · {rank.replaceAll(' ', NO_BREAK_SPACE)}
         </AppText>
         <AppText variant="label" tone={tone}>
           {hazard}

@@ -32,7 +32,7 @@ export function MunicipalityHeader(): ReactElement {
       >
         {sourceLabel !== null && <Badge label={sourceLabel} {...SOURCE_BADGES[source]} />}
         <View style={styles.name}>
-          <AppText variant={isLargeText ? 'heading' : 'title'}>{name}</AppText>
+          <AppText variant={isLargeText ? 'barTitle' : 'title'}>{name}</AppText>
           <Icon name="chevron-down" color="primary" />
         </View>
       </Touchable>

@@ -10,7 +10,7 @@ import { joinLabels } from '../../i18n/formatText';
 import { useFormatters } from '../../i18n/useFormatters';
 import { searchMunicipalities } from '../../services/municipalitySearch';
 import { selectMunicipalities } from '../../store/selectors';
-import { spacing } from '../../theme';
+import { spacing, useTheme } from '../../theme';
 import {
   type BadgeProps,
   Divider,
@@ -49,6 +49,7 @@ export function MunicipalityList({
 }: MunicipalityListProps): ReactElement {
   const { t } = useTranslation();
   const { localize } = useFormatters();
+  const { isLargeText } = useTheme();
   const insets = useSafeAreaInsets();
   const statuses = useMunicipalityStatuses();
   const municipalities = useAppSelector(selectMunicipalities);
@@ -83,8 +84,9 @@ export function MunicipalityList({
       <View style={styles.search}>
         <TextField
           label={t('municipalities.search.label')}
-          isLabelHidden
-          placeholder={t('municipalities.search.label')}
+          // A placeholder cannot wrap, so large text shows the label instead.
+          isLabelHidden={!isLargeText}
+          placeholder={isLargeText ? undefined : t('municipalities.search.label')}
           icon="magnify"
           value={query}
           onChangeText={setQuery}

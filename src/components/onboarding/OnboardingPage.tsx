@@ -6,7 +6,6 @@ import { AppText, type IconName, ListRow, Screen } from '../common';
 
 /** Radii in a 100-unit view box. The translucent circles add up towards the centre. */
 const RING_RADII = [50, 39, 28];
-const RING_OPACITY = 0.08;
 const MAX_ILLUSTRATION_HEIGHT_RATIO = 0.3;
 
 interface OnboardingPageProps {
@@ -39,14 +38,13 @@ export function OnboardingPage({
               cx="50"
               cy="50"
               r={ringRadius}
-              fill={colors.primary}
-              opacity={RING_OPACITY}
+              fill={colors.illustrationRing}
             />
           ))}
         </Svg>
         <View>{emblem}</View>
       </View>
-      <View style={styles.texts}>
+      <View>
         <AppText role="heading" variant="display" style={styles.title}>
           {title}
         </AppText>
@@ -62,7 +60,6 @@ export function OnboardingPage({
 const styles = StyleSheet.create({
   illustration: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
   rings: { position: 'absolute' },
-  texts: { paddingHorizontal: spacing.sm },
   title: { marginBottom: spacing.sm },
   point: { paddingVertical: spacing.sm },
 });

@@ -78,6 +78,7 @@ export function PositionReadout({ position }: { position: Position }): ReactElem
           subtitle={accuracy}
         />
       </ListGroup>
+      <AppText color="textSecondary">{t('preparedness.coordinates.introduction')}</AppText>
       <Button
         variant="secondary"
         icon="share-variant-outline"

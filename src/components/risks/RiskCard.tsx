@@ -9,15 +9,7 @@ import { getLevelLabel } from '../../i18n/labels';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useRootNavigation } from '../../navigation/routes';
 import { CRISIS_ICON, spacing } from '../../theme';
-import {
-  Badge,
-  type BadgeProps,
-  BadgeRow,
-  Card,
-  FrenchLabel,
-  ListRow,
-  parseIconName,
-} from '../common';
+import { Badge, type BadgeProps, Card, FrenchLabel, ListRow, parseIconName } from '../common';
 import { getCrisisBadge, getLevelBadge } from '../home/alertSummaries';
 
 interface RiskCardProps {
@@ -69,12 +61,8 @@ export function RiskCard({ municipalityId, risk }: RiskCardProps): ReactElement 
         }
         style={styles.row}
       >
-        {(badge !== undefined || isFrench) && (
-          <BadgeRow>
-            {badge && <Badge {...badge} />}
-            {isFrench && <FrenchLabel />}
-          </BadgeRow>
-        )}
+        {badge && <Badge {...badge} />}
+        {isFrench && <FrenchLabel />}
       </ListRow>
     </Card>
   );

@@ -95,7 +95,7 @@ export function ThemeGrid({ municipalityId, title }: ThemeGridProps): ReactEleme
 }
 
 const useStyles = createStyles(({ typography }) => ({
-  card: { flexGrow: 1, gap: spacing.lg },
+  card: { flexGrow: 1 },
   // The longest theme label needs the card's right padding on a narrow screen.
   label: { marginRight: -spacing.md },
   countPlaceholder: { height: typography.secondary.lineHeight, justifyContent: 'center' },

@@ -2,6 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { buildContact } from '../../../dev/testing/builders';
 import { pressButton, pressControl, renderBerre } from '../../../dev/testing/screenActions';
 
+jest.useFakeTimers();
+
 function renderContacts(contacts, options = {}) {
   return renderBerre({ content: { contacts }, initialUrl: 'vigie://contacts', ...options });
 }

@@ -5,6 +5,8 @@ import { buildEvent, buildNotification, buildWarning } from '../../../dev/testin
 import { applyChange } from '../../../dev/testing/renderApp';
 import { getButton, renderBerre } from '../../../dev/testing/screenActions';
 
+jest.useFakeTimers();
+
 const announce = jest.mocked(AccessibilityInfo.announceForAccessibility);
 
 async function renderAndClearAnnouncements(options) {

@@ -9,6 +9,8 @@ import {
 } from '../../../dev/testing/screenActions';
 import { LIGHT_TONES } from '../../theme/colors';
 
+jest.useFakeTimers();
+
 const NO_ALERT = 'No current alert';
 
 function buildUpcomingWarning(overrides) {
@@ -92,6 +94,12 @@ describe('crises and events', () => {
     expect(screen.getByText('Crisis cell activated')).toBeOnTheScreen();
     expect(getHeading('Take shelter in a building')).toBeOnTheScreen();
     expect(getButton('Moderate, Gas leak, Avoid the area')).toBeOnTheScreen();
+  });
+
+  it('never collapses an open event', async () => {
+    await renderBerre({ snapshot: { events: Array.from({ length: 6 }, () => buildEvent()) } });
+
+    expect(screen.getAllByText('Take shelter in a building')).toHaveLength(6);
   });
 
   it('shows a crisis that has no event yet', async () => {

@@ -1,6 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
+  Badge,
   EmptyState,
   ErrorState,
   Header,
@@ -12,11 +15,12 @@ import { FileLoading } from '../../components/info/FileLoading';
 import { useCachedFile } from '../../hooks/useCachedFile';
 import type { RootScreenProps } from '../../navigation/routes';
 import { usePlatform } from '../../platform/PlatformContext';
-import { createStyles } from '../../theme';
+import { createStyles, spacing } from '../../theme';
 
 export function DocumentViewerScreen({ route }: RootScreenProps<'DocumentViewer'>): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
   const { PdfView, config, links } = usePlatform();
   const { title, path } = route.params;
   const file = useCachedFile(path);
@@ -31,7 +35,6 @@ export function DocumentViewerScreen({ route }: RootScreenProps<'DocumentViewer'
     <Header
       leading="close"
       title={title}
-      caption={page && t('common.rank', page)}
       actions={!isUnreadable && <IconButton icon="open-in-new" {...browserAction} />}
     />
   );
@@ -74,10 +77,16 @@ export function DocumentViewerScreen({ route }: RootScreenProps<'DocumentViewer'
       ) : (
         <FileLoading />
       )}
+      {page && (
+        <View style={[styles.pageIndicator, { bottom: insets.bottom + spacing.lg }]}>
+          <Badge tone="navy" label={t('common.rank', page)} />
+        </View>
+      )}
     </ScreenFrame>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
   document: { flex: 1, backgroundColor: colors.track },
+  pageIndicator: { position: 'absolute', alignSelf: 'center', pointerEvents: 'none' },
 }));

@@ -7,6 +7,8 @@ import {
   renderBerre,
 } from '../../../dev/testing/screenActions';
 
+jest.useFakeTimers();
+
 const DOCUMENT = buildInfoItem({ type: 'riskDocument', url: '/files/pdf', sizeBytes: 2_400_000 });
 const IMAGE = buildInfoItem({
   type: 'image',

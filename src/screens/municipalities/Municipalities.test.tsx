@@ -11,6 +11,8 @@ import {
 import { BUNDLED_MUNICIPALITIES } from '../../services/bundledContent';
 import { municipalityFollowed } from '../../store/slices/settingsSlice';
 
+jest.useFakeTimers();
+
 const PICKER = /change municipality/;
 const VISITING_SALON = {
   municipalityId: BERRE.id,

@@ -3,6 +3,8 @@ import { OUTSIDE_POSITION, SALON } from '../../../dev/demo/municipalities';
 import { renderApp, restartApp } from '../../../dev/testing/renderApp';
 import { getButton, getHeading, pressButton } from '../../../dev/testing/screenActions';
 
+jest.useFakeTimers();
+
 function renderFirstLaunch(options = {}) {
   return renderApp({ isOnboarded: false, position: SALON.position, ...options });
 }

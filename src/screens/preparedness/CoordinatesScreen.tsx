@@ -35,7 +35,6 @@ function CoordinatesBody(): ReactElement {
   if (position) {
     return (
       <>
-        <AppText color="textSecondary">{t('preparedness.coordinates.introduction')}</AppText>
         <PositionReadout position={position} />
         <Button
           variant="text"

@@ -10,6 +10,8 @@ import {
 import { KIT_ITEMS } from '../../components/preparedness/kitItems';
 import { kitItemToggled } from '../../store/slices/settingsSlice';
 
+jest.useFakeTimers();
+
 function renderCoordinates(options = {}) {
   return renderApp({
     initialUrl: 'vigie://coordinates',

@@ -9,6 +9,8 @@ import {
   renderBerre,
 } from '../../../dev/testing/screenActions';
 
+jest.useFakeTimers();
+
 function renderArticle(overrides = {}) {
   const article = buildArticle(overrides);
   return renderBerre({

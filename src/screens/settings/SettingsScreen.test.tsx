@@ -3,6 +3,8 @@ import { renderApp } from '../../../dev/testing/renderApp';
 import { getHeading, pressButton, pressControl } from '../../../dev/testing/screenActions';
 import { DARK_COLORS } from '../../theme/colors';
 
+jest.useFakeTimers();
+
 function renderSettings(options = {}) {
   return renderApp({ initialUrl: 'vigie://settings', ...options });
 }

@@ -19,7 +19,7 @@ export const home: typeof fr = {
   openMap: 'Show on the map',
   insideZone: 'You are inside the affected zone.',
   crisisWithoutEvent: 'The town hall is responding. Its instructions will appear here.',
-  watchMessage: 'The town hall is watching the situation. There is nothing to do for now.',
+  watchMessage: 'The town hall is watching the situation. It is ready to respond.',
   exercise: {
     title: 'Exercise in progress',
     note: 'This is an exercise: the scenario is not real.',

@@ -30,7 +30,7 @@ export const preparedness: typeof fr = {
     actionsTitle: 'If you hear it',
     actions: {
       shelter: 'Go into the nearest building.',
-      radio: 'Listen to the radio (ici, franceinfo) and follow the instructions.',
+      radio: 'Listen to the radio, “ici” or franceinfo, and follow the instructions.',
       school: 'Leave your children at school: they are sheltered there.',
       phone: 'Phone only if a life is in danger.',
     },

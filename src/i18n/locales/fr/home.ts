@@ -17,7 +17,7 @@ export const home = {
   openMap: 'Voir sur la carte',
   insideZone: 'Vous êtes dans la zone concernée.',
   crisisWithoutEvent: 'La mairie est mobilisée. Ses consignes s’afficheront ici.',
-  watchMessage: 'La mairie surveille la situation. Vous n’avez rien à faire pour le moment.',
+  watchMessage: 'La mairie surveille la situation. Elle se tient prête à intervenir.',
   exercise: { title: 'Exercice en cours', note: 'Ceci est un exercice : ce scénario est fictif.' },
   upcoming: 'À venir',
   ended: 'Terminé récemment',

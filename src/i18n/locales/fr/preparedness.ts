@@ -28,7 +28,7 @@ export const preparedness = {
     actionsTitle: 'Si vous l’entendez',
     actions: {
       shelter: 'Entrez dans le bâtiment le plus proche.',
-      radio: 'Écoutez la radio (ici, franceinfo) et suivez les consignes.',
+      radio: 'Écoutez la radio, « ici » ou franceinfo, et suivez les consignes.',
       school: 'Laissez vos enfants à l’école : ils y sont à l’abri.',
       phone: 'Ne téléphonez qu’en cas d’urgence vitale.',
     },
