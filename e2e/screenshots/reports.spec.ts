@@ -1,7 +1,11 @@
+import type { Route } from '@playwright/test';
+
 import { BERRE } from '../../dev/demo/municipalities';
 import { publishWarning, setReporting } from '../../dev/demo/staffActions';
 import { fetchReports, reviewReport } from '../support/staffReports';
 import { defineReportScenario, FLOOD_NOTE } from './reportScenario';
+
+const UPLOAD_URL = '**/devices/*/reports/*';
 
 defineReportScenario('report form', async ({ app, captureState }) => {
   const { common, reports } = app.texts;
@@ -38,7 +42,7 @@ defineReportScenario('report form refusals', async ({ app, staff, captureState }
   });
   await app.chooseTheme();
   await app.pressButton(reports.pin.usePosition, common.continue);
-  await captureState('report-location-refused', reports.pin.failure.permissionDenied);
+  await captureState('report-location-refused', reports.location.missing);
   await app.pressButton(reports.landmark.open);
   await app.getControl('textbox', reports.landmark.label).fill('Rue du Port, devant l’école');
   await captureState('report-landmark', reports.landmark.title);
@@ -69,12 +73,28 @@ defineReportScenario('my reports', async ({ app, staff, captureState }) => {
     status: 'rejected',
     rejectReason: 'Déjà signalé, une équipe est sur place.',
   });
-  await app.phone.page.route('**/devices/*/reports/*', route => route.abort());
+  await app.phone.page.route(UPLOAD_URL, route => route.abort());
   await app.submitPhotoReport(FLOOD_NOTE);
   await app.expectText(vocabulary.reportStatus.rejected);
   await captureState('my-reports', reports.status.queued);
   await app.phone.setOnline(false);
   await captureState('my-reports-offline', common.offline);
+});
+
+defineReportScenario('slow and rate-limited report', async ({ app, captureState }) => {
+  const { reports } = app.texts;
+  const heldUploads: Route[] = [];
+  await app.phone.page.route(UPLOAD_URL, route => heldUploads.push(route));
+  await app.fillReport(FLOOD_NOTE);
+  await app.pressButton(reports.form.submit);
+  await captureState('report-sending', reports.confirmation.title.sending);
+  await app.pressButton(reports.confirmation.openList);
+  await captureState('my-reports-sending', reports.status.sending);
+  await heldUploads[0].fulfill({
+    status: 429,
+    headers: { 'Retry-After': '1800', 'Access-Control-Expose-Headers': 'Retry-After' },
+  });
+  await captureState('my-reports-rate-limited', reports.status.queued);
 });
 
 defineReportScenario('public report', async ({ app, staff, captureState }) => {

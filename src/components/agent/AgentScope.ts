@@ -1,10 +1,10 @@
 import { createContext, useContext } from 'react';
-import type { Role } from '../../api/schema';
+import type { LocalizedText, Role } from '../../api/schema';
 
 interface AgentScope {
   role: Role;
   municipalityId: string;
-  municipalityName: string;
+  municipalityName: LocalizedText;
 }
 
 export const AgentScopeContext = createContext<AgentScope | null>(null);

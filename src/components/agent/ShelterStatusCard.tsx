@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import type { Shelter, ShelterStatus } from '../../api/schema';
@@ -16,20 +16,15 @@ const STATUS_TONES = { open: 'success', full: 'warning', closed: 'neutral' } as 
 export function ShelterStatusCard({ shelter }: { shelter: Shelter }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { agent } = useRuntime();
+  const { agent, snapshots } = useRuntime();
   const { isPending, error, runAction } = useStaffAction();
-  // The response is shown until the snapshot catches up with it.
-  const [savedShelter, setSavedShelter] = useState(shelter);
-  const { status, isExercise } = savedShelter.version > shelter.version ? savedShelter : shelter;
+  const { id, municipalityId, status, isExercise } = shelter;
 
   function saveStatus(newStatus: ShelterStatus): void {
-    runAction(() =>
-      agent
-        .sendChange(shelter.municipalityId, client =>
-          putShelterStatus(client, shelter.id, newStatus),
-        )
-        .then(setSavedShelter),
-    );
+    runAction(async () => {
+      await agent.sendRequest(client => putShelterStatus(client, id, newStatus));
+      await snapshots.refreshMunicipality(municipalityId);
+    });
   }
 
   return (

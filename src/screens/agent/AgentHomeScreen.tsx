@@ -1,4 +1,4 @@
-import { type ReactElement, useCallback } from 'react';
+import { type ReactElement, useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Event, Shelter, StaffReport } from '../../api/schema';
@@ -38,7 +38,7 @@ export function AgentHomeScreen({
 }: AgentScreenProps<'AgentHome'>): ReactElement {
   const { tab, outcome } = route.params;
   const { t } = useTranslation();
-  const { formatNumber } = useFormatters();
+  const { formatNumber, localize } = useFormatters();
   const { agent, snapshots } = useRuntime();
   const { role, municipalityId, municipalityName } = useAgentScope();
   const alerts = useAlerts(municipalityId);
@@ -53,6 +53,12 @@ export function AgentHomeScreen({
         ]),
       [agent, snapshots, municipalityId],
     ),
+  );
+
+  // An earlier "Event published" must not seem to confirm the next draft.
+  useEffect(
+    () => navigation.addListener('blur', () => navigation.setParams({ outcome: undefined })),
+    [navigation],
   );
 
   const events = [...alerts.openEvents, ...alerts.endedEvents];
@@ -83,7 +89,7 @@ export function AgentHomeScreen({
   return (
     <ListScreen
       testID="agent-list"
-      header={<Header title={municipalityName} actions={<SignOutButton />} />}
+      header={<Header title={localize(municipalityName)} actions={<SignOutButton />} />}
       footer={
         canPublish && (
           <Button

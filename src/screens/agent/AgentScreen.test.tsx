@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { SALON } from '../../../dev/demo/municipalities';
+import { BERRE, SALON } from '../../../dev/demo/municipalities';
 import { renderAgentHome, renderSignIn, submitSignIn } from '../../../dev/testing/agentScreens';
 import { buildShelter } from '../../../dev/testing/builders';
 import { buildStaffReport } from '../../../dev/testing/FakeReportRoutes';
@@ -32,6 +32,16 @@ describe('session', () => {
     await submitSignIn();
 
     expect(screen.getByRole('alert')).toHaveTextContent(/Try again in 2\sminutes/);
+  });
+
+  it('asks only for the password after the session expired', async () => {
+    const { staff } = await renderAgentHome({ reports: [buildStaffReport()] });
+    staff.hasSession = false;
+
+    await pressButton(/Flooded road/);
+
+    expect(screen.getByText('Your session has expired. Sign in again.')).toBeVisible();
+    expect(screen.getByLabelText('Identifier')).toHaveDisplayValue('agent.berre');
   });
 
   it('ends the server’s session on sign-out', async () => {
@@ -98,17 +108,21 @@ describe('queue', () => {
 });
 
 describe('shelters', () => {
-  async function openShelters(createResponse) {
-    const shelter = buildShelter({ status: 'open' });
-    const { server } = await renderAgentHome({ snapshot: { shelters: [shelter] } });
-    server.addRoute('PUT', `/staff/shelters/${shelter.id}/status`, async request =>
-      createResponse({ ...shelter, ...(await request.json()), version: 2 }),
-    );
+  const shelter = buildShelter({ status: 'open' });
+  const statusPath = `/staff/shelters/${shelter.id}/status`;
+  let server;
+
+  beforeEach(async () => {
+    ({ server } = await renderAgentHome({ snapshot: { shelters: [shelter] } }));
     await pressControl('tab', 'Shelters');
-  }
+  });
 
   it('marks a shelter as full', async () => {
-    await openShelters(shelter => Response.json(shelter));
+    server.addRoute('PUT', statusPath, async request => {
+      const savedShelter = { ...shelter, ...(await request.json()) };
+      server.updateSnapshot(BERRE.id, { shelters: [savedShelter] });
+      return Response.json(savedShelter);
+    });
 
     await pressControl('radio', 'Full');
 
@@ -116,7 +130,7 @@ describe('shelters', () => {
   });
 
   it('keeps the status and says so when the change fails', async () => {
-    await openShelters(() => createProblemResponse(503, 'serviceUnavailable'));
+    server.addRoute('PUT', statusPath, () => createProblemResponse(503, 'serviceUnavailable'));
 
     await pressControl('radio', 'Full');
 

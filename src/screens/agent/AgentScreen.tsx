@@ -6,7 +6,6 @@ import { SignOutButton } from '../../components/agent/SignOutButton';
 import { EmptyState, Header, Screen, SkeletonList } from '../../components/common';
 import { useMunicipality } from '../../hooks/useMunicipality';
 import { useAppSelector } from '../../hooks/useStore';
-import { useFormatters } from '../../i18n/useFormatters';
 import { AgentStack } from '../../navigation/agentRoutes';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useStackOptions } from '../../navigation/screenOptions';
@@ -23,15 +22,13 @@ interface AgentNavigatorProps {
 }
 
 function AgentNavigator({ role, initialMunicipalityId }: AgentNavigatorProps): ReactElement {
-  const { localize } = useFormatters();
   const screenOptions = useStackOptions();
   // Fixed for the visit: an admin who crosses a boundary must not publish in the next municipality.
   const [municipalityId] = useState(initialMunicipalityId);
-  const municipality = useMunicipality(municipalityId);
-  const municipalityName = municipality ? localize(municipality.name) : municipalityId;
+  const name = useMunicipality(municipalityId)?.name;
   const scope = useMemo(
-    () => ({ role, municipalityId, municipalityName }),
-    [role, municipalityId, municipalityName],
+    () => ({ role, municipalityId, municipalityName: name ?? { fr: municipalityId, en: null } }),
+    [role, municipalityId, name],
   );
 
   return (
@@ -43,8 +40,11 @@ function AgentNavigator({ role, initialMunicipalityId }: AgentNavigatorProps): R
           initialParams={{ tab: 'reports' }}
         />
         <AgentStack.Screen name="Review" component={ReviewScreen} />
-        <AgentStack.Screen name="EventEditor" component={EventEditorScreen} />
-        <AgentStack.Screen name="EventUpdate" component={EventUpdateScreen} />
+        {/* A swipe would bypass the question about the draft. */}
+        <AgentStack.Group screenOptions={{ gestureEnabled: false }}>
+          <AgentStack.Screen name="EventEditor" component={EventEditorScreen} />
+          <AgentStack.Screen name="EventUpdate" component={EventUpdateScreen} />
+        </AgentStack.Group>
       </AgentStack.Navigator>
     </AgentScopeContext>
   );
@@ -65,8 +65,8 @@ export function AgentScreen({ navigation }: RootScreenProps<'Agent'>): ReactElem
       </Screen>
     );
   }
-  if (account === null) {
-    return <SignInScreen isSessionExpired={sessionStatus === 'expired'} />;
+  if (account === null || sessionStatus === 'expired') {
+    return <SignInScreen expiredAccount={account} />;
   }
   if (municipalityId === null) {
     return (

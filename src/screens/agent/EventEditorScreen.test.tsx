@@ -70,6 +70,7 @@ describe('confirmation', () => {
     await pressButton(SUBMIT_LABEL);
 
     expect(getHeading('Alert 4,812 devices?')).toBeVisible();
+    expect(screen.getByText(/what people in Berre/)).toBeVisible();
     expect(screen.getByText('Evacuate the area.')).toBeVisible();
     expect(staff.publishedEvents).toEqual([]);
   });

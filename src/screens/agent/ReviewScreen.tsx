@@ -85,7 +85,7 @@ export function ReviewScreen({ route }: AgentScreenProps<'Review'>): ReactElemen
         )
       }
     >
-      {outcome && <OutcomeNotice outcome={outcome} />}
+      {outcome && report?.status === 'pending' && <OutcomeNotice outcome={outcome} />}
       {hasPollFailed && <ConnectionNotice onRetry={refresh} />}
       {report && <ReviewDetails report={report} />}
       {report === undefined && <SkeletonList />}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { SignInRequest } from '../../api/schema';
+import type { Account, SignInRequest } from '../../api/schema';
 import { getErrorMessage } from '../../components/agent/errorMessages';
 import { AppText, Button, FieldError, Header, Logo, Notice, Screen } from '../../components/common';
 import { FormTextField } from '../../components/forms/FormTextField';
@@ -10,11 +10,13 @@ import { useRuntime } from '../../hooks/useRuntime';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectHasAgentDrafts } from '../../store/agentSelectors';
 
-export function SignInScreen({ isSessionExpired }: { isSessionExpired: boolean }): ReactElement {
+export function SignInScreen({ expiredAccount }: { expiredAccount: Account | null }): ReactElement {
   const { t } = useTranslation();
   const { agent } = useRuntime();
   const hasDrafts = useAppSelector(selectHasAgentDrafts);
-  const form = useForm<SignInRequest>({ defaultValues: { identifier: '', password: '' } });
+  const form = useForm<SignInRequest>({
+    defaultValues: { identifier: expiredAccount?.identifier ?? '', password: '' },
+  });
   const { errors, isSubmitting } = form.formState;
 
   const submitCredentials = form.handleSubmit(({ identifier, password }) =>
@@ -40,7 +42,7 @@ export function SignInScreen({ isSessionExpired }: { isSessionExpired: boolean }
       >
         <Logo />
         <FormTitle title={t('agent.title')} hint={t('agent.signIn.hint')} />
-        {isSessionExpired && (
+        {expiredAccount && (
           <Notice
             role="alert"
             icon="clock-outline"

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../components/common';
+import { AppText, Notice } from '../../components/common';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { FormTitle } from '../../components/forms/FormTitle';
 import { useIsOnline } from '../../hooks/useSystem';
@@ -31,10 +31,10 @@ export function DetailsStep(): ReactElement {
         characterLimit={LIMITS.noteLength}
         multiline
       />
+      <AppText variant="caption">{t('reports.details.publicNotice')}</AppText>
       {!isOnline && (
         <Notice tone="neutral" icon="cloud-off-outline" message={t('reports.queue.offline')} />
       )}
-      <Notice icon="eye-outline" message={t('reports.details.publicNotice')} />
     </>
   );
 }

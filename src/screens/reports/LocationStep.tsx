@@ -9,7 +9,7 @@ import { useBoundary, useCurrentMunicipality } from '../../hooks/useMunicipality
 import { usePosition } from '../../hooks/useSystem';
 import { joinLabels } from '../../i18n/formatText';
 import { findInteriorPoint } from '../../services/rules/interiorPoint';
-import { createStyles } from '../../theme';
+import { createStyles, useTheme } from '../../theme';
 import { LandmarkSheet } from './LandmarkSheet';
 import type { ReportFormValues } from './reportFormValues';
 import { usePinStatus } from './usePinStatus';
@@ -39,6 +39,7 @@ const STATUS_ROWS = {
 export function LocationStep(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { isLargeText } = useTheme();
   const { getValues, setValue } = useFormContext<ReportFormValues>();
   const current = useCurrentMunicipality();
   const position = usePosition();
@@ -83,6 +84,7 @@ export function LocationStep(): ReactElement {
         hint={t(isApproximate ? 'reports.location.approximateHint' : 'reports.location.hint')}
       />
       <PinMap
+        // The pin is about to start at the position, which can be outside a manual choice.
         municipalityId={(defaultPosition && current.otherMunicipality?.id) ?? municipalityId}
         location={location}
         onChange={field.onChange}
@@ -93,7 +95,7 @@ export function LocationStep(): ReactElement {
           role={hasError ? 'alert' : undefined}
           title={title}
           subtitle={t(row.message)}
-          leading={<Icon name={row.icon} color={hasError ? 'danger' : row.color} />}
+          leading={!isLargeText && <Icon name={row.icon} color={hasError ? 'danger' : row.color} />}
         />
       </ListGroup>
       <Button

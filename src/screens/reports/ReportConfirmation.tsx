@@ -40,13 +40,13 @@ export function ReportConfirmation({ report }: { report: OwnReport }): ReactElem
           t(outcome === 'sent' ? 'reports.confirmation.sent' : 'reports.confirmation.sending')
         }
       />
+      <EmergencyCall message={t('reports.emergencyNotice')} />
       {outcome === 'failed' && <RetryReportButtons report={report} />}
       <Button
         variant="secondary"
         label={t('reports.confirmation.openList')}
         onPress={() => navigation.popTo('MyReports')}
       />
-      <EmergencyCall message={t('reports.emergencyNotice')} />
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 import { Button, FieldError, Header, Notice, Screen } from '../../components/common';
 import { DraftSheet } from '../../components/forms/DraftSheet';
 import { StepProgress } from '../../components/reports/StepProgress';
@@ -29,6 +30,7 @@ export function ReportForm({ onSubmit }: { onSubmit: () => Promise<void> }): Rea
   const [stepIndex, setStepIndex] = useState(initialDraft.stepIndex);
   const [isRestored, setIsRestored] = useState(initialDraft.themeId !== null);
   const [isDraftSheetVisible, setIsDraftSheetVisible] = useState(false);
+  const scrollRef = useRef<ScrollView>(null);
   const form = useForm({ defaultValues: getFormValues(initialDraft) });
   const { errors, isSubmitting } = form.formState;
   const Step = STEPS[stepIndex] ?? ThemeStep;
@@ -53,8 +55,7 @@ export function ReportForm({ onSubmit }: { onSubmit: () => Promise<void> }): Rea
     }
   }
 
-  // Only the mounted fields are validated, and so only the current step.
-  const submitStep = form.handleSubmit(async () => {
+  async function completeStep(): Promise<void> {
     if (!isLastStep) {
       openStep(stepIndex + 1);
       return;
@@ -63,9 +64,23 @@ export function ReportForm({ onSubmit }: { onSubmit: () => Promise<void> }): Rea
       logUnexpectedError(error);
       form.setError('root', { message: t('reports.form.saveFailed') });
     });
-  });
+  }
 
-  useFormChanges(form, values => store.dispatch(reportDraftChanged(values)));
+  /** Only the mounted fields are validated, and so only the current step. */
+  function submitStep(): void {
+    // The pin's error is below the map.
+    void form.handleSubmit(
+      completeStep,
+      ({ location }) => location && scrollRef.current?.scrollToEnd({ animated: false }),
+    )();
+  }
+
+  useFormChanges(form, values => {
+    // A late autocorrection must not recreate the draft that has just been submitted.
+    if (!isSubmitting) {
+      store.dispatch(reportDraftChanged(values));
+    }
+  });
   useBackInterceptor(() => (stepIndex === 0 ? closeForm() : openStep(stepIndex - 1)));
 
   return (
@@ -73,6 +88,7 @@ export function ReportForm({ onSubmit }: { onSubmit: () => Promise<void> }): Rea
       <Screen
         // Each step starts at the top, for the scroll position and for a screen reader.
         key={stepIndex}
+        scrollRef={scrollRef}
         header={
           <Header
             title={t('reports.form.title')}
@@ -87,7 +103,7 @@ export function ReportForm({ onSubmit }: { onSubmit: () => Promise<void> }): Rea
               label={t(isLastStep ? 'reports.form.submit' : 'common.continue')}
               icon={isLastStep ? 'send' : undefined}
               isLoading={isLastStep && isSubmitting}
-              onPress={() => void submitStep()}
+              onPress={submitStep}
             />
           </>
         }

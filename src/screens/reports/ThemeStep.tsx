@@ -5,11 +5,12 @@ import { StyleSheet, View } from 'react-native';
 import { themeKeySchema } from '../../api/schemas/common';
 import { EmergencyCall, FieldError, RadioCard } from '../../components/common';
 import { FormTitle } from '../../components/forms/FormTitle';
-import { spacing, THEME_ICONS } from '../../theme';
+import { spacing, THEME_ICONS, useTheme } from '../../theme';
 import type { ReportFormValues } from './reportFormValues';
 
 export function ThemeStep(): ReactElement {
   const { t } = useTranslation();
+  const { isLargeText } = useTheme();
   const { field, fieldState } = useController<ReportFormValues, 'themeId'>({
     name: 'themeId',
     rules: { required: t('reports.theme.required') },
@@ -24,6 +25,8 @@ export function ThemeStep(): ReactElement {
           <RadioCard
             key={themeId}
             title={t(`vocabulary.reportTheme.${themeId}`)}
+            // Under large text, the default variant splits the longest name mid-word.
+            titleVariant={isLargeText ? 'secondaryStrong' : 'label'}
             subtitle={t(`reports.theme.examples.${themeId}`)}
             icon={THEME_ICONS[themeId]}
             iconTone={themeId}

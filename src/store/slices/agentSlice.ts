@@ -13,6 +13,7 @@ import type { SlicePersistence } from '../persistence/persistSlice';
 /** The token is never in the store: `AgentService` keeps it in the keychain. */
 interface AgentState {
   sessionStatus: 'loading' | 'signedOut' | 'expired' | 'signedIn';
+  /** Kept after an expiry, for the sign-in form's identifier. */
   account: Account | null;
   /** The loaded part of each review queue, by municipality id. */
   pendingReports: Record<string, StaffReportPage>;
@@ -55,7 +56,6 @@ export const agentSlice = createSlice({
     /** Keeps the drafts, unlike `agentSignedOut`. */
     sessionEnded(state, action: PayloadAction<'signedOut' | 'expired'>) {
       state.sessionStatus = action.payload;
-      state.account = null;
       state.pendingReports = {};
     },
     agentSignedOut: () => signedOutState,

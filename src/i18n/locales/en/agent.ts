@@ -77,7 +77,7 @@ export const agent: typeof fr = {
   },
   reject: {
     title: 'Reason for rejection',
-    message: 'Only the report’s author will read it.',
+    message: 'The author will read it. It is not public.',
     presets: {
       duplicate: 'Already reported',
       resolved: 'Already resolved',

@@ -63,7 +63,7 @@ export const reports: typeof fr = {
     title: 'Any details?',
     optional: '(optional)',
     note: 'Note',
-    notePlaceholder: 'What is happening?',
+    notePlaceholder: 'What you can see',
     publicNotice:
       'Once accepted, your report is public, with its photo and note. Avoid names and faces.',
   },
@@ -125,7 +125,7 @@ export const reports: typeof fr = {
     deletionRefused: 'Not deleted: the town hall had already reviewed it.',
   },
   detail: {
-    title: 'Citizen report',
+    title: 'Resident report',
     unofficialTitle: 'This is not an official alert',
     unofficialMessage:
       'A witness reported it and the town hall accepted it. Things may have changed since.',

@@ -77,7 +77,7 @@ export const agent = {
   },
   reject: {
     title: 'Motif du refus',
-    message: 'Seul l’auteur du signalement le lira.',
+    message: 'L’auteur le lira. Il n’est pas public.',
     presets: {
       duplicate: 'Déjà signalé',
       resolved: 'Déjà résolu',

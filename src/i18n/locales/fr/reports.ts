@@ -61,7 +61,7 @@ export const reports = {
     title: 'Des précisions ?',
     optional: '(facultative)',
     note: 'Note',
-    notePlaceholder: 'Que se passe-t-il ?',
+    notePlaceholder: 'Ce que vous voyez',
     publicNotice:
       'Une fois accepté, votre signalement est public, photo et note comprises. Évitez les noms et les visages.',
   },
