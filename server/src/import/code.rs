@@ -12,7 +12,7 @@ pub fn normalize_code(text: &str, width: usize) -> String {
 
 /// Parses a commune's INSEE code, such as `13103`, `2A004` or `5052` for `05052`.
 pub fn parse_insee_code(text: &str) -> Result<String, String> {
-    let code = normalize_code(text, INSEE_CODE_LENGTH);
+    let code = normalize_code(&remove_thousands_separator(text), INSEE_CODE_LENGTH);
     let digits = code
         .strip_prefix("2A")
         .or(code.strip_prefix("2B"))
@@ -28,13 +28,31 @@ pub fn parse_insee_code(text: &str) -> Result<String, String> {
     }
 }
 
+fn remove_thousands_separator(text: &str) -> String {
+    match text.split_once(['.', ',']) {
+        Some((thousands, units)) if thousands.len() <= 2 && units.len() == 3 => {
+            format!("{thousands}{units}")
+        }
+        _ => text.to_owned(),
+    }
+}
+
 #[cfg(test)]
 mod tests {
     use super::*;
 
     #[test]
     fn restores_codes_saved_as_numbers() {
-        for text in ["05052", "5052", "5052.0", "5052,0", "5\u{a0}052", "5.052e3"] {
+        for text in [
+            "05052",
+            "5052",
+            "5052.0",
+            "5052,0",
+            "5\u{a0}052",
+            "5.052e3",
+            "5.052",
+            "5,052",
+        ] {
             assert_eq!(parse_insee_code(text).as_deref(), Ok("05052"), "{text}");
         }
     }

@@ -2,9 +2,10 @@ use std::collections::HashSet;
 
 use entity::territory::boundary::{BoundaryGeometry, Ring};
 use geo::Validation;
-use geojson::{Feature, GeometryValue, PolygonType, Position};
+use geojson::{Geometry, GeometryValue, PolygonType, Position};
 use serde::Deserialize;
-use serde_json::{Value, value::RawValue};
+use serde_json::Value;
+use serde_json::value::RawValue;
 
 use super::geometry::to_multi_polygon;
 use crate::common::text::{TITLE, normalize_text};
@@ -21,7 +22,7 @@ pub struct MunicipalityFeature {
     pub geometry: BoundaryGeometry,
 }
 
-/// Features stay unparsed at first, so that an error can name the one at fault.
+/// Features are parsed one at a time, which bounds memory and lets an error name the one at fault.
 #[derive(Deserialize)]
 #[serde(expecting = "a GeoJSON FeatureCollection")]
 struct RawFeatureCollection<'a> {
@@ -40,7 +41,7 @@ pub fn parse_municipalities(bytes: &[u8]) -> Result<Vec<MunicipalityFeature>, Im
     let mut municipalities = Vec::new();
     for (index, raw_feature) in collection.features.iter().enumerate() {
         let mut location = format!("feature {}", index + 1);
-        let feature: Feature = serde_json::from_str(raw_feature.get())
+        let feature: Value = serde_json::from_str(raw_feature.get())
             .map_err(|error| ImportError::at(&location, error))?;
         if let Ok(name) = get_text_property(&feature, "nom") {
             location = format!("{location} ({name})");
@@ -59,7 +60,7 @@ pub fn parse_municipalities(bytes: &[u8]) -> Result<Vec<MunicipalityFeature>, Im
     Ok(municipalities)
 }
 
-fn parse_feature(feature: &Feature) -> Result<MunicipalityFeature, String> {
+fn parse_feature(feature: &Value) -> Result<MunicipalityFeature, String> {
     let name = get_text_property(feature, "nom")?;
     if name.chars().count() > TITLE.max_length {
         return Err(format!(
@@ -67,7 +68,9 @@ fn parse_feature(feature: &Feature) -> Result<MunicipalityFeature, String> {
             TITLE.max_length
         ));
     }
-    let geometry = feature.geometry.as_ref().ok_or("geometry is missing")?;
+    let geometry = Option::<Geometry>::deserialize(&feature["geometry"])
+        .map_err(|error| format!("geometry: {error}"))?
+        .ok_or("geometry is missing")?;
     Ok(MunicipalityFeature {
         id: parse_insee_code(&get_text_property(feature, "code")?)?,
         name,
@@ -77,14 +80,15 @@ fn parse_feature(feature: &Feature) -> Result<MunicipalityFeature, String> {
     })
 }
 
-fn find_property<'a>(feature: &'a Feature, name: &str) -> Option<&'a Value> {
-    feature
-        .properties_iter()
+fn find_property<'a>(feature: &'a Value, name: &str) -> Option<&'a Value> {
+    feature["properties"]
+        .as_object()?
+        .iter()
         .find(|(key, value)| key.eq_ignore_ascii_case(name) && !value.is_null())
         .map(|(_, value)| value)
 }
 
-fn get_text_property(feature: &Feature, name: &str) -> Result<String, String> {
+fn get_text_property(feature: &Value, name: &str) -> Result<String, String> {
     find_property(feature, name)
         .map(format_value)
         .filter(|text| !text.is_empty())

@@ -1,1 +1,3 @@
-
+mod cleanup;
+pub mod fixtures;
+mod upload;

@@ -5,6 +5,7 @@ mod client;
 mod database;
 mod device;
 mod event_stream;
+mod json;
 mod process;
 mod territory;
 
@@ -17,6 +18,7 @@ pub use client::*;
 pub use database::*;
 pub use device::*;
 pub use event_stream::*;
+pub use json::*;
 pub use process::*;
 pub use territory::*;
 
