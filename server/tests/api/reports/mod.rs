@@ -7,7 +7,6 @@ mod review;
 mod submission;
 
 use std::collections::HashMap;
-use std::net::SocketAddr;
 
 use chrono::Utc;
 use entity::accounts::Role;
@@ -15,38 +14,24 @@ use reqwest::multipart::{Form, Part};
 use reqwest::{Method, RequestBuilder};
 use serde_json::{Value, json};
 use uuid::Uuid;
-use vigie_server::common::token::generate_token;
 
 use crate::files::fixtures::encode_jpeg;
 use crate::support::{
-    MUNICIPALITY_A, POSITION_IN_A, TestApp, TestClient, TestResponse, send_request,
+    MUNICIPALITY_A, POSITION_IN_A, TestApp, TestClient, TestDevice, TestResponse, send_request,
 };
 
-/// A registered device.
-struct Reporter {
-    device_id: Uuid,
-    client: TestClient,
-}
-
-impl Reporter {
-    async fn register(address: SocketAddr) -> Self {
-        let device_id = Uuid::new_v4();
-        let client = TestClient::new(address, Some(&generate_token()));
-        let registration = json!({ "pushToken": "token", "lang": "fr", "topics": [] });
-        client
-            .put(&format!("/devices/{device_id}"), registration)
-            .await
-            .assert_status(204);
-        Self { device_id, client }
-    }
-
-    fn build_request(&self, method: Method, report_id: Uuid) -> RequestBuilder {
-        let path = format!("/devices/{}/reports/{report_id}", self.device_id);
+impl TestDevice {
+    fn build_report_request(&self, method: Method, report_id: Uuid) -> RequestBuilder {
+        let path = self.build_path(&format!("/reports/{report_id}"));
         self.client.request(method, &path)
     }
 
     async fn put_report(&self, report_id: Uuid, form: Form) -> TestResponse {
-        send_request(self.build_request(Method::PUT, report_id).multipart(form)).await
+        send_request(
+            self.build_report_request(Method::PUT, report_id)
+                .multipart(form),
+        )
+        .await
     }
 
     async fn submit_form(&self, form: Form) -> TestResponse {
@@ -66,28 +51,28 @@ impl Reporter {
     }
 
     async fn delete_report(&self, report_id: Uuid) -> TestResponse {
-        send_request(self.build_request(Method::DELETE, report_id)).await
+        send_request(self.build_report_request(Method::DELETE, report_id)).await
     }
 
     async fn list_reports(&self) -> Value {
-        let path = format!("/devices/{}/reports", self.device_id);
+        let path = self.build_path("/reports");
         self.client.get(&path).await.assert_status(200).json()
     }
 }
 
 /// Returns an app in which every municipality accepts reports, and a device.
-async fn spawn_with_reporter(settings: &[(&str, &str)]) -> (TestApp, Reporter) {
+async fn spawn_with_device(settings: &[(&str, &str)]) -> (TestApp, TestDevice) {
     let app = TestApp::spawn_with(settings).await;
     app.execute_sql("UPDATE municipality SET reporting_enabled = true")
         .await;
-    let reporter = Reporter::register(app.address).await;
-    (app, reporter)
+    let device = TestDevice::register(&app).await;
+    (app, device)
 }
 
-async fn spawn_with_staff(role: Role) -> (TestApp, Reporter, TestClient) {
-    let (app, reporter) = spawn_with_reporter(&[]).await;
+async fn spawn_with_staff(role: Role) -> (TestApp, TestDevice, TestClient) {
+    let (app, device) = spawn_with_device(&[]).await;
     let staff = app.sign_in(role, MUNICIPALITY_A).await;
-    (app, reporter, staff)
+    (app, device, staff)
 }
 
 /// Returns a valid form for municipality A, except for `overrides`.

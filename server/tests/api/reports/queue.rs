@@ -20,12 +20,12 @@ async fn export_lines(staff: &TestClient, query: &str) -> Vec<String> {
 
 #[tokio::test]
 async fn filters_select_by_status_theme_and_period_newest_first() {
-    let (app, reporter, agent) = spawn_with_staff(Role::Agent).await;
-    reporter.submit_fields(&[("themeId", "health")]).await;
+    let (app, device, agent) = spawn_with_staff(Role::Agent).await;
+    device.submit_fields(&[("themeId", "health")]).await;
     app.execute_sql("UPDATE report SET received_at = '2026-07-01T10:00Z'")
         .await;
-    review_report(&agent, reporter.create_report().await, "accepted").await;
-    reporter.submit_fields(&[("themeId", "other")]).await;
+    review_report(&agent, device.create_report().await, "accepted").await;
+    device.submit_fields(&[("themeId", "other")]).await;
 
     for (query, expected_themes) in [
         ("", json!(["other", "natural", "health"])),
@@ -41,7 +41,7 @@ async fn filters_select_by_status_theme_and_period_newest_first() {
 
 #[tokio::test]
 async fn pages_hold_each_report_once_while_new_ones_arrive() {
-    let (app, reporter, agent) = spawn_with_staff(Role::Agent).await;
+    let (app, device, agent) = spawn_with_staff(Role::Agent).await;
     app.execute_sql(
         "INSERT INTO report (id, municipality_id, theme_id, lat, lng, created_at, received_at)
         SELECT gen_random_uuid(), '13001', 'natural', 43.55, 5.05, now(), now() - interval '1 hour'
@@ -50,7 +50,7 @@ async fn pages_hold_each_report_once_while_new_ones_arrive() {
     .await;
 
     let first_page = get_queue(&agent, MUNICIPALITY_A, "").await;
-    reporter.create_report().await;
+    device.create_report().await;
     let query = format!("cursor={}", first_page["nextCursor"].as_str().unwrap());
     let last_page = get_queue(&agent, MUNICIPALITY_A, &query).await;
 
@@ -63,7 +63,7 @@ async fn pages_hold_each_report_once_while_new_ones_arrive() {
 
 #[tokio::test]
 async fn a_report_is_nearby_within_200_meters_in_any_direction() {
-    let (app, reporter, agent) = spawn_with_staff(Role::Agent).await;
+    let (app, device, agent) = spawn_with_staff(Role::Agent).await;
 
     for (offset, lat, lng, expected_count) in [
         ("189 m north", "43.5517", "5.05", 1),
@@ -73,8 +73,8 @@ async fn a_report_is_nearby_within_200_meters_in_any_direction() {
         ("232 m north-east", "43.5515", "5.052", 0),
     ] {
         app.execute_sql("DELETE FROM report").await;
-        reporter.submit_fields(&[]).await;
-        reporter.submit_fields(&[("lat", lat), ("lng", lng)]).await;
+        device.submit_fields(&[]).await;
+        device.submit_fields(&[("lat", lat), ("lng", lng)]).await;
 
         let counts = list_queue_field(&agent, "", "nearbyReportCount").await;
         assert_eq!(counts, [expected_count; 2], "{offset}");
@@ -83,10 +83,10 @@ async fn a_report_is_nearby_within_200_meters_in_any_direction() {
 
 #[tokio::test]
 async fn reviewed_reports_and_other_themes_are_not_nearby() {
-    let (_app, reporter, agent) = spawn_with_staff(Role::Agent).await;
-    reporter.submit_fields(&[("themeId", "health")]).await;
-    reporter.create_report().await;
-    review_report(&agent, reporter.create_report().await, "rejected").await;
+    let (_app, device, agent) = spawn_with_staff(Role::Agent).await;
+    device.submit_fields(&[("themeId", "health")]).await;
+    device.create_report().await;
+    review_report(&agent, device.create_report().await, "rejected").await;
 
     let counts = list_queue_field(&agent, "status=pending", "nearbyReportCount").await;
 
@@ -95,9 +95,9 @@ async fn reviewed_reports_and_other_themes_are_not_nearby() {
 
 #[tokio::test]
 async fn only_a_report_with_a_photo_has_a_thumbnail_url() {
-    let (_app, reporter, agent) = spawn_with_staff(Role::Agent).await;
-    reporter.submit_fields(&[]).await;
-    let id = reporter.create_report().await;
+    let (_app, device, agent) = spawn_with_staff(Role::Agent).await;
+    device.submit_fields(&[]).await;
+    let id = device.create_report().await;
 
     let urls = list_queue_field(&agent, "", "thumbnailUrl").await;
 
@@ -109,21 +109,21 @@ async fn only_a_report_with_a_photo_has_a_thumbnail_url() {
 
 #[tokio::test]
 async fn staff_never_see_the_device_id() {
-    let (_app, reporter, agent) = spawn_with_staff(Role::Agent).await;
-    review_report(&agent, reporter.create_report().await, "accepted").await;
+    let (_app, device, agent) = spawn_with_staff(Role::Agent).await;
+    review_report(&agent, device.create_report().await, "accepted").await;
 
     for list_name in ["reports", "reports.csv", "audit-log"] {
         let response = agent.get(&format_list_path(list_name)).await;
 
         let text = response.assert_status(200).text();
-        assert!(!text.contains(&reporter.device_id.to_string()), "{text}");
+        assert!(!text.contains(&device.id.to_string()), "{text}");
     }
 }
 
 #[tokio::test]
 async fn the_export_has_local_times_decimal_commas_and_no_formula() {
-    let (app, reporter, agent) = spawn_with_staff(Role::Agent).await;
-    let report = reporter.submit_fields(&[("note", "=1+1")]).await.json();
+    let (app, device, agent) = spawn_with_staff(Role::Agent).await;
+    let report = device.submit_fields(&[("note", "=1+1")]).await.json();
     app.execute_sql(
         "UPDATE report SET created_at = '2026-07-01T09:50Z', received_at = '2026-07-01T10:00Z'",
     )

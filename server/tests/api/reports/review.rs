@@ -8,8 +8,7 @@ use crate::content::list_audit_summaries;
 use crate::support::{MUNICIPALITY_A, MUNICIPALITY_B, POSITION_IN_A, TestApp, list_field};
 
 async fn get_snapshot_reports(app: &TestApp) -> Value {
-    let path = format!("/municipalities/{MUNICIPALITY_A}/events");
-    app.anonymous().get(&path).await.json()["reports"].take()
+    app.get_snapshot(MUNICIPALITY_A).await["reports"].take()
 }
 
 /// Inserts accepted reports in municipality A, whose note is their age in days.
@@ -37,10 +36,10 @@ async fn list_public_notes(app: &TestApp, elapsed_hours: i64) -> Vec<Value> {
 
 #[tokio::test]
 async fn the_snapshot_holds_only_the_public_fields_of_accepted_reports() {
-    let (app, reporter, agent) = spawn_with_staff(Role::Agent).await;
-    reporter.create_report().await;
-    review_report(&agent, reporter.create_report().await, "rejected").await;
-    let id = reporter.create_report().await;
+    let (app, device, agent) = spawn_with_staff(Role::Agent).await;
+    device.create_report().await;
+    review_report(&agent, device.create_report().await, "rejected").await;
+    let id = device.create_report().await;
 
     let accepted_report = review_report(&agent, id, "accepted").await.json();
 
@@ -76,12 +75,12 @@ async fn only_the_newest_200_reports_are_public() {
 
 #[tokio::test]
 async fn the_author_sees_the_decision_and_the_reason_of_a_rejection() {
-    let (_app, reporter, agent) = spawn_with_staff(Role::Agent).await;
+    let (_app, device, agent) = spawn_with_staff(Role::Agent).await;
 
     for (status, expected_reason) in [("accepted", Value::Null), ("rejected", json!("Doublon"))] {
-        review_report(&agent, reporter.create_report().await, status).await;
+        review_report(&agent, device.create_report().await, status).await;
 
-        let report = reporter.list_reports().await[0].take();
+        let report = device.list_reports().await[0].take();
         assert_eq!(report["status"], status);
         assert_eq!(report["rejectReason"], expected_reason);
     }
@@ -89,8 +88,8 @@ async fn the_author_sees_the_decision_and_the_reason_of_a_rejection() {
 
 #[tokio::test]
 async fn a_rejection_requires_a_reason() {
-    let (_app, reporter, agent) = spawn_with_staff(Role::Agent).await;
-    let path = format!("/staff/reports/{}/review", reporter.create_report().await);
+    let (_app, device, agent) = spawn_with_staff(Role::Agent).await;
+    let path = format!("/staff/reports/{}/review", device.create_report().await);
 
     let response = agent.post(&path, json!({ "status": "rejected" })).await;
 
@@ -99,8 +98,8 @@ async fn a_rejection_requires_a_reason() {
 
 #[tokio::test]
 async fn of_two_concurrent_reviews_one_wins_and_the_other_is_told_the_decision() {
-    let (_app, reporter, agent) = spawn_with_staff(Role::Agent).await;
-    let id = reporter.create_report().await;
+    let (_app, device, agent) = spawn_with_staff(Role::Agent).await;
+    let id = device.create_report().await;
 
     let mut responses: [_; 2] = tokio::join!(
         review_report(&agent, id, "accepted"),
@@ -124,8 +123,8 @@ async fn of_two_concurrent_reviews_one_wins_and_the_other_is_told_the_decision()
 
 #[tokio::test]
 async fn staff_of_another_municipality_cannot_read_or_review_a_report() {
-    let (app, reporter, _) = spawn_with_staff(Role::Agent).await;
-    let id = reporter.create_report().await;
+    let (app, device, _) = spawn_with_staff(Role::Agent).await;
+    let id = device.create_report().await;
     let editor = app.sign_in(Role::Editor, MUNICIPALITY_B).await;
 
     editor
@@ -139,8 +138,8 @@ async fn staff_of_another_municipality_cannot_read_or_review_a_report() {
 
 #[tokio::test]
 async fn a_withdrawn_report_is_rejected_and_leaves_the_snapshot() {
-    let (app, reporter, editor) = spawn_with_staff(Role::Editor).await;
-    let id = reporter.create_report().await;
+    let (app, device, editor) = spawn_with_staff(Role::Editor).await;
+    let id = device.create_report().await;
     review_report(&editor, id, "accepted").await;
 
     let report = withdraw_report(&editor, id).await.json();
@@ -151,8 +150,8 @@ async fn a_withdrawn_report_is_rejected_and_leaves_the_snapshot() {
 
 #[tokio::test]
 async fn an_agent_cannot_withdraw_a_report() {
-    let (_app, reporter, agent) = spawn_with_staff(Role::Agent).await;
-    let id = reporter.create_report().await;
+    let (_app, device, agent) = spawn_with_staff(Role::Agent).await;
+    let id = device.create_report().await;
     review_report(&agent, id, "accepted").await;
 
     withdraw_report(&agent, id).await.assert_status(403);
@@ -160,19 +159,19 @@ async fn an_agent_cannot_withdraw_a_report() {
 
 #[tokio::test]
 async fn a_pending_report_cannot_be_withdrawn() {
-    let (_app, reporter, editor) = spawn_with_staff(Role::Editor).await;
+    let (_app, device, editor) = spawn_with_staff(Role::Editor).await;
 
-    let response = withdraw_report(&editor, reporter.create_report().await).await;
+    let response = withdraw_report(&editor, device.create_report().await).await;
 
     response.assert_problem(409, "versionConflict");
 }
 
 #[tokio::test]
 async fn each_decision_is_in_the_audit_log() {
-    let (_app, reporter, editor) = spawn_with_staff(Role::Editor).await;
+    let (_app, device, editor) = spawn_with_staff(Role::Editor).await;
 
-    review_report(&editor, reporter.create_report().await, "rejected").await;
-    let id = reporter.create_report().await;
+    review_report(&editor, device.create_report().await, "rejected").await;
+    let id = device.create_report().await;
     review_report(&editor, id, "accepted").await;
     withdraw_report(&editor, id).await;
 
