@@ -4,6 +4,7 @@ mod device_routes;
 mod device_service;
 mod export;
 mod form;
+mod nearby;
 mod photo_routes;
 mod photos;
 mod queries;

@@ -5,6 +5,7 @@ use serde::{Deserialize, Serialize};
 use utoipa::{IntoParams, ToSchema};
 use uuid::Uuid;
 
+use super::nearby::PendingPositions;
 use crate::common::timestamp::Timestamp;
 
 /// An accepted report, as everyone sees it.
@@ -73,11 +74,11 @@ pub struct StaffReport {
     #[schema(required)]
     reviewed_by: Option<String>,
     /// The municipality's other pending reports of the same theme within 200 m.
-    nearby_report_count: i64,
+    nearby_report_count: usize,
 }
 
 impl StaffReport {
-    pub fn new(row: report::Model, nearby_report_count: i64) -> Self {
+    pub fn new(row: report::Model, pending_positions: &PendingPositions) -> Self {
         Self {
             thumbnail_url: row
                 .photo_id
@@ -85,7 +86,7 @@ impl StaffReport {
             received_at: row.received_at,
             reviewed_at: row.reviewed_at,
             reviewed_by: row.reviewed_by.clone(),
-            nearby_report_count,
+            nearby_report_count: pending_positions.count_nearby(&row),
             report: row.into(),
         }
     }

@@ -3,11 +3,7 @@
 use entity::content::ContactType;
 use url::Url;
 
-/// Service and overseas numbers, which `+33` does not reach.
-const NATIONAL_ONLY_PREFIXES: [&str; 16] = [
-    "08", "0262", "0263", "0269", "0508", "0590", "0594", "0596", "0639", "0690", "0691", "0692",
-    "0693", "0694", "0696", "0697",
-];
+use super::phone::parse_phone_number;
 
 #[derive(Debug, PartialEq)]
 pub struct ContactLink {
@@ -60,63 +56,6 @@ pub fn parse_contact_link(
 /// Zero-width and direction marks come along when a number is copied from an address book.
 fn is_invisible(character: char) -> bool {
     matches!(character, '\u{200b}'..='\u{200f}' | '\u{202a}'..='\u{202e}' | '\u{2060}'..='\u{2069}' | '\u{feff}')
-}
-
-fn parse_phone_number(text: &str) -> Option<ContactLink> {
-    let is_separator = |character: char| character.is_whitespace() || "./-‑–".contains(character);
-    let compact = text.trim_start_matches("tel:").replace(is_separator, "");
-    let compact = compact.trim_start_matches('(');
-    let Some(international) = compact.strip_prefix('+').or(compact.strip_prefix("00")) else {
-        let digits = extract_digits(compact)?;
-        return parse_national_number(&digits).or_else(|| parse_short_number(&digits));
-    };
-    let digits = extract_digits(&international.replace("(0)", ""))?;
-    match digits.strip_prefix("33") {
-        Some(rest) => {
-            parse_national_number(&format!("0{}", rest.strip_prefix('0').unwrap_or(rest)))
-        }
-        None => {
-            ((8..=15).contains(&digits.len()) && !digits.starts_with('0')).then(|| ContactLink {
-                value: format!("+{digits}"),
-                url: format!("tel:+{digits}"),
-            })
-        }
-    }
-}
-
-fn extract_digits(text: &str) -> Option<String> {
-    let digits = text.replace(['(', ')'], "");
-    digits
-        .bytes()
-        .all(|byte| byte.is_ascii_digit())
-        .then_some(digits)
-}
-
-fn parse_national_number(digits: &str) -> Option<ContactLink> {
-    let subscriber_number = digits.strip_prefix('0').filter(|rest| rest.len() == 9)?;
-    let pairs: Vec<&str> = (0..digits.len())
-        .step_by(2)
-        .map(|index| &digits[index..index + 2])
-        .collect();
-    let url = if NATIONAL_ONLY_PREFIXES
-        .iter()
-        .any(|prefix| digits.starts_with(prefix))
-    {
-        format!("tel:{digits}")
-    } else {
-        format!("tel:+33{subscriber_number}")
-    };
-    Some(ContactLink {
-        value: pairs.join(" "),
-        url,
-    })
-}
-
-fn parse_short_number(digits: &str) -> Option<ContactLink> {
-    ((2..=6).contains(&digits.len()) && digits.starts_with(['1', '3'])).then(|| ContactLink {
-        value: digits.to_owned(),
-        url: format!("tel:{digits}"),
-    })
 }
 
 /// A URL that is more than a handle (a group, a numeric page, a short link) is kept whole.

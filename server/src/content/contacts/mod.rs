@@ -1,6 +1,7 @@
 //! A municipality's phone numbers, social accounts and websites.
 
 mod link;
+mod phone;
 mod routes;
 mod service;
 mod types;
