@@ -154,6 +154,15 @@ export function SvgMapView({
             })}
           </svg>
           <div className="map-layer" onPointerDown={drag.onPointerDown} onWheel={zoomCamera} />
+          {userPosition && (
+            <div
+              className="map-position"
+              data-testid="map-position"
+              style={getPositionStyle(projectToPixels(camera, userPosition))}
+            >
+              <PositionSymbol color={colors.primary} />
+            </div>
+          )}
           {markers.map(marker => (
             <button
               key={marker.id}
@@ -166,15 +175,6 @@ export function SvgMapView({
               {marker.view}
             </button>
           ))}
-          {userPosition && (
-            <div
-              className="map-position"
-              data-testid="map-position"
-              style={getPositionStyle(projectToPixels(camera, userPosition))}
-            >
-              <PositionSymbol color={colors.primary} />
-            </div>
-          )}
           {pin && <SvgPin pin={pin} camera={camera} color={colors.primary} />}
         </div>
       )}
