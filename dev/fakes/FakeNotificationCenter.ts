@@ -1,4 +1,3 @@
-import type { NotificationChannel } from '../../src/api/schema';
 import { ListenerSet } from '../../src/platform/ListenerSet';
 import type {
   LocalNotification,
@@ -9,7 +8,7 @@ import type { PermissionStatus, Unsubscribe } from '../../src/platform/types';
 import type { FakeDevice } from './FakeDevice';
 
 export class FakeNotificationCenter implements NotificationCenter {
-  channelNames: Record<NotificationChannel, string> | null = null;
+  private hasChannels = false;
   private readonly pressListeners = new ListenerSet<NotificationData>();
 
   constructor(private readonly device: FakeDevice) {}
@@ -22,14 +21,14 @@ export class FakeNotificationCenter implements NotificationCenter {
     return Promise.resolve(this.device.requestPermission('notificationPermission'));
   }
 
-  configureChannels(names: Record<NotificationChannel, string>): Promise<void> {
-    this.channelNames = names;
+  configureChannels(): Promise<void> {
+    this.hasChannels = true;
     return Promise.resolve();
   }
 
   /** As on a phone, a notification is dropped when the permission is missing. */
   display(notification: LocalNotification): Promise<void> {
-    if (this.channelNames === null) {
+    if (!this.hasChannels) {
       return Promise.reject(new Error('display was called before configureChannels.'));
     }
     const { notificationPermission, displayedNotifications, notificationHistory } =

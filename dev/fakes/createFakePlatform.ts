@@ -20,8 +20,6 @@ export interface FakePlatformOptions {
 
 export interface FakePlatform extends Platform {
   device: FakeDevice;
-  /** The gateway that `createPushGateway` returns. */
-  pushGateway: FakePushGateway;
   backgroundTasks: FakeBackgroundTaskScheduler;
   notifications: FakeNotificationCenter;
   storage: FakeKeyValueStorage;
@@ -39,15 +37,14 @@ export function createFakePlatform({
   deviceState,
 }: FakePlatformOptions = {}): FakePlatform {
   const device = new FakeDevice(deviceState);
+  // The browser's `fetch` throws when it is called as a method of another object.
   const network = new FakeNetwork(device, request => handleRequest(request));
-  const pushGateway = new FakePushGateway();
   return {
     device,
-    pushGateway,
     config: { apiUrl, appVersion: '1.0.0' },
     fetch: network.fetch,
     eventStreams: new FakeEventStreamClient(network),
-    createPushGateway: () => pushGateway,
+    createPushGateway: () => new FakePushGateway(),
     appState: {
       getStatus: () => device.state.appState,
       onChange: listener => device.onChange('appState', listener),

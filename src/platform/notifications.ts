@@ -27,6 +27,6 @@ export interface NotificationCenter {
   /** Excludes the group summary and the notifications that the user dismissed. */
   getDisplayedIds(): Promise<string[]>;
   onPress(listener: (data: NotificationData) => void): Unsubscribe;
-  /** Returns, once, the press that no listener received: the one that launched the app. */
+  /** Returns, once, the press that launched the app. */
   getInitialPress(): Promise<NotificationData | null>;
 }

@@ -13,7 +13,8 @@ const COMMON_OPTIONS = {
   showLocationDialog: false,
   forceRequestLocation: true,
 } as const;
-const SINGLE_REQUEST_OPTIONS = { ...COMMON_OPTIONS, timeout: 15_000, maximumAge: 30_000 };
+// A background task has about 30 s, and must still reach the server after this timeout.
+const SINGLE_REQUEST_OPTIONS = { ...COMMON_OPTIONS, timeout: 10_000, maximumAge: 30_000 };
 const WATCH_OPTIONS = { ...COMMON_OPTIONS, distanceFilter: 25, interval: 10_000 };
 
 const IOS_SERVICES_DISABLED_MESSAGE = 'Location service is turned off';
