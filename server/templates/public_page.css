@@ -57,6 +57,6 @@ footer a { margin-right: 24px; }
   background: var(--blue); color: var(--on-blue); font-weight: 600; line-height: 1.75rem;
 }
 .number { display: block; flex: none; font-size: 1.5rem; }
-.numbers { display: grid; grid-template-columns: repeat(auto-fit, minmax(4.5rem, 1fr)); gap: 8px; }
-.numbers a { padding: 10px 2px; text-align: center; text-decoration: none; }
+.numbers { display: grid; grid-template-columns: repeat(auto-fit, minmax(4rem, 1fr)); gap: 8px; }
+.numbers a { padding: 10px 0; font-size: .75rem; text-align: center; text-decoration: none; }
 .numbers .number { color: var(--danger); font-size: 1.25rem; }

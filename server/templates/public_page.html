@@ -31,7 +31,7 @@
   <h1>{{ municipality_name }}</h1>
   {% include "public_page_status.html" %}
 
-  {% for event in self.limit_alerts(open_events) %}
+  {% for event in self.limit_alerts(open_events) if !event.is_exercise %}
     {% include "public_page_event.html" %}
   {% endfor %}
 
@@ -73,6 +73,10 @@
       </ol>
     </section>
   {% endif %}
+
+  {% for event in self.limit_alerts(open_events) if event.is_exercise %}
+    {% include "public_page_event.html" %}
+  {% endfor %}
 
   {% for event in self.limit_alerts(ended_events) %}
     <article class="card padded">

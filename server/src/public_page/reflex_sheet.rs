@@ -30,27 +30,24 @@ pub async fn load_linked_articles(
     list_articles(db, ArticleScope::WithCopies(&Vec::from_iter(ids))).await
 }
 
-/// Selects the article of the most important alert: a real event, a warning, then an exercise.
+/// Selects the article of the most important real alert: an event, or else a warning.
 pub fn select_article<'a>(
     snapshot: &Snapshot,
     articles: &'a [StaffArticle],
 ) -> Option<&'a StaffArticle> {
-    let find_event = |is_exercise| {
-        snapshot
-            .events
-            .iter()
-            .find(|event| event.closed_at.is_none() && event.is_exercise == is_exercise)
-    };
+    let real_event = snapshot
+        .events
+        .iter()
+        .find(|event| event.closed_at.is_none() && !event.is_exercise);
     let warning = snapshot
         .warnings
         .iter()
         .find(|warning| warning.level > WarningLevel::Green);
     // An event with no article gets none: the sheet of a lesser alert could contradict it.
-    let article_id = match (find_event(false), warning) {
-        (Some(event), _) => event.article_id.as_deref(),
-        (None, Some(warning)) => warning.article_id,
-        (None, None) => find_event(true)?.article_id.as_deref(),
-    }?;
+    let article_id = match real_event {
+        Some(event) => event.article_id.as_deref()?,
+        None => warning?.article_id?,
+    };
 
     let is_own_copy = |article: &&StaffArticle| {
         article.municipality_id.as_ref() == Some(&snapshot.municipality_id)
