@@ -58,6 +58,19 @@ test('switching to English translates Home, the theme labels and the articles', 
   await expect(phone.page.getByText('In a Mediterranean climate')).toBeVisible();
 });
 
+test('the image viewer zooms in with its button', async ({ staff, openPhone }) => {
+  await createDemoContent(staff, BERRE.id);
+  const phone = await openPhone(IN_BERRE);
+  await openTab(phone, 'Info');
+  await getButton(phone, 'Flood zones').click();
+  const image = phone.page.getByRole('img', { name: 'Fictional map' }).first();
+  const initialWidth = (await image.boundingBox()).width;
+
+  await getButton(phone, 'Zoom in').click();
+
+  await expect.poll(async () => (await image.boundingBox()).width).toBeCloseTo(2 * initialWidth);
+});
+
 test.describe('offline after one sync', () => {
   let phone: Phone;
 

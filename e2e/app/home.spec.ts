@@ -42,6 +42,20 @@ test('a position inside a municipality shows it on Home with the GPS badge', asy
   await expect(getButton(phone, 'Salon-de-Provence, GPS')).toBeVisible();
 });
 
+test('the animated picker closes when it is dragged down', async ({ openPhone }) => {
+  const phone = await openPhone(IN_BERRE);
+  await phone.page.emulateMedia({ reducedMotion: 'no-preference' });
+  await getButton(phone, 'change municipality').click();
+  const title = getHeading(phone, 'Choose a municipality');
+
+  await title.hover();
+  await phone.page.mouse.down();
+  await phone.page.mouse.move(150, 500, { steps: 5 });
+  await phone.page.mouse.up();
+
+  await expect(title).toBeHidden();
+});
+
 test('leaving the territory keeps the last municipality and says so', async ({ openPhone }) => {
   const phone = await openPhone({
     systemLanguage: 'en',

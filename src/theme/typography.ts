@@ -6,7 +6,7 @@ export const FONT_FAMILIES = {
   semiBold: 'Inter-SemiBold',
 } as const;
 
-export const MAX_FONT_SCALE = 2;
+const MAX_FONT_SCALE = 2;
 
 interface TextVariantStyle {
   fontFamily: string;

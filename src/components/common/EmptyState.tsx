@@ -62,5 +62,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xl,
   },
-  action: { marginTop: spacing.xs, maxWidth: '100%' },
+  action: { marginTop: spacing.xs, maxWidth: '100%', paddingHorizontal: spacing.xl },
 });

@@ -19,6 +19,7 @@ export interface ListRowProps extends AccessibilityProps {
   /** Defaults to `label` beside a subtitle, a tile or `leading`. */
   titleVariant?: TextVariant;
   subtitle?: string;
+  maxSubtitleLines?: number;
   /** Decorative, and dropped under large text to leave the title its width. */
   icon?: IconName;
   /** Draws `icon` in a tile of this tone. */
@@ -45,6 +46,7 @@ function RowIcon({ icon, tone }: { icon: IconName; tone?: ToneName }): ReactElem
 export function ListRow({
   title,
   subtitle,
+  maxSubtitleLines,
   icon,
   iconTone,
   leading,
@@ -71,7 +73,11 @@ export function ListRow({
       {leading ?? (icon && !isLargeText && <RowIcon icon={icon} tone={iconTone} />)}
       <View style={styles.texts}>
         <AppText variant={titleVariant}>{title}</AppText>
-        {subtitle ? <AppText variant="secondary">{subtitle}</AppText> : null}
+        {subtitle ? (
+          <AppText variant="secondary" numberOfLines={maxSubtitleLines}>
+            {subtitle}
+          </AppText>
+        ) : null}
         {areDetailsStacked && details && <View style={styles.stackedDetails}>{details}</View>}
         {Children.toArray(children).length > 0 && <View style={styles.children}>{children}</View>}
       </View>

@@ -37,6 +37,7 @@ function ContactRow({ contact }: { contact: Contact }): ReactElement {
       iconTone="info"
       title={localize(contact.label)}
       subtitle={contact.value}
+      maxSubtitleLines={isPhone ? undefined : 1}
       trailing={isPhone ? undefined : <Icon name="open-in-new" size="sm" color="control" />}
       onPress={() => void links.openUrl(contact.url).then(isOpened => setHasFailed(!isOpened))}
     >

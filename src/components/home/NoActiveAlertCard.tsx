@@ -7,7 +7,7 @@ import { joinLabels } from '../../i18n/formatText';
 import { getLevelLabel } from '../../i18n/labels';
 import { useFormatters } from '../../i18n/useFormatters';
 import { createStyles, LEVEL_BADGE_TONES, spacing, useTheme } from '../../theme';
-import { AppText, Badge, type BadgeProps, Card, Columns, Icon } from '../common';
+import { AppText, Badge, type BadgeProps, Card, Icon } from '../common';
 
 const KIND_ICONS = { weather: 'weather-sunny', forestFire: 'pine-tree' } as const;
 
@@ -57,10 +57,8 @@ export function NoActiveAlertCard({ situation }: { situation: Situation }): Reac
         </View>
       </View>
       <View style={styles.levels}>
-        <Columns gap="sm">
-          <CurrentLevel kind="weather" level={situation.weatherLevel} />
-          <CurrentLevel kind="forestFire" level={situation.forestFireLevel} />
-        </Columns>
+        <CurrentLevel kind="weather" level={situation.weatherLevel} />
+        <CurrentLevel kind="forestFire" level={situation.forestFireLevel} />
       </View>
     </Card>
   );
@@ -75,6 +73,12 @@ const useStyles = createStyles(({ tones }) => ({
     backgroundColor: tones.green.background,
   },
   texts: { flex: 1 },
-  levels: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  level: { gap: spacing.xs },
+  levels: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  level: { minWidth: '50%', maxWidth: '100%', paddingRight: spacing.xs, gap: spacing.xs },
 }));

@@ -19,7 +19,7 @@ const EXERCISE_RANK = 0;
 const CRISIS_RANK = 5;
 
 /** A crisis, an open event or a warning in force, in one line. */
-export interface AlertSummary {
+interface AlertSummary {
   id: string;
   /** Changes with the level, severity or instruction, and not with the wording. */
   versionKey: string;

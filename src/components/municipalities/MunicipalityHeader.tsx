@@ -18,7 +18,7 @@ const SOURCE_BADGES = {
 export function MunicipalityHeader(): ReactElement {
   const { t } = useTranslation();
   const { localize } = useFormatters();
-  const { isLargeText } = useTheme();
+  const { isNarrow } = useTheme();
   const navigation = useRootNavigation();
   const { municipality, source } = useCurrentMunicipality();
   const name = municipality ? localize(municipality.name) : t('municipalities.none');
@@ -32,7 +32,7 @@ export function MunicipalityHeader(): ReactElement {
       >
         {sourceLabel !== null && <Badge label={sourceLabel} {...SOURCE_BADGES[source]} />}
         <View style={styles.name}>
-          <AppText variant={isLargeText ? 'barTitle' : 'title'}>{name}</AppText>
+          <AppText variant={isNarrow ? 'barTitle' : 'title'}>{name}</AppText>
           <Icon name="chevron-down" color="primary" />
         </View>
       </Touchable>
