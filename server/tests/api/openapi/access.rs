@@ -1,12 +1,10 @@
 use entity::accounts::Role;
 use reqwest::Method;
-use serde_json::json;
-use uuid::Uuid;
 use vigie_server::common::token::generate_token;
 
 use super::fixture::ResourceFixture;
 use super::operation::{Operation, list_operations};
-use crate::support::{MUNICIPALITY_A, MUNICIPALITY_B};
+use crate::support::{MUNICIPALITY_A, MUNICIPALITY_B, TestDevice};
 
 /// Staff operations whose request names no municipality and no resource of one.
 const UNSCOPED_OPERATIONS: [&str; 5] = [
@@ -62,12 +60,7 @@ async fn protected_routes_refuse_a_missing_or_wrong_credential() {
 async fn device_routes_refuse_another_device_and_an_admin() {
     let fixture = ResourceFixture::spawn().await;
     let admin = fixture.app.sign_in(Role::Admin, MUNICIPALITY_A).await;
-    let other_device = fixture.app.with_token(&generate_token());
-    let registration = json!({ "pushToken": "token", "lang": "fr", "topics": [] });
-    other_device
-        .put(&format!("/devices/{}", Uuid::new_v4()), registration)
-        .await
-        .assert_status(204);
+    let other_device = TestDevice::register(&fixture.app).await.client;
 
     for client in [other_device, admin] {
         for operation in list_operations().filter(Operation::is_device_route) {

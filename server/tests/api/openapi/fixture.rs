@@ -7,8 +7,6 @@ use super::operation::{Operation, list_operations};
 use super::request::{ResourceIds, build_example_request, send_operation};
 use crate::support::{MUNICIPALITY_A, TestApp, TestClient};
 
-const CONTENT_DIRECTORY: &str = concat!(env!("CARGO_MANIFEST_DIR"), "/../content");
-
 /// The operation that creates a resource of each collection, in dependency order.
 const CREATE_OPERATIONS: [(&str, &str); 10] = [
     ("accounts", "POST /staff/accounts"),
@@ -34,8 +32,7 @@ pub struct ResourceFixture {
 impl ResourceFixture {
     pub async fn spawn() -> Self {
         let app = TestApp::spawn().await;
-        let import = app.run_cli(&["import-content", CONTENT_DIRECTORY], "");
-        import.await.assert_success();
+        app.import_starter_content().await;
         app.execute_sql("UPDATE municipality SET reporting_enabled = true")
             .await;
         let mut fixture = Self {

@@ -14,6 +14,8 @@ use vigie_server::state::AppState;
 
 use super::{CliOutput, TestClient, TestDatabase, insert_territory, run_cli};
 
+pub const CONTENT_DIRECTORY: &str = concat!(env!("CARGO_MANIFEST_DIR"), "/../content");
+
 /// One replica, in this process, on a free loopback port. Jobs run only through `run_job`.
 pub struct TestApp {
     pub state: AppState,
@@ -113,6 +115,12 @@ impl TestApp {
             .find(|job| job.name == name)
             .expect("unknown job name");
         job.run(self.state.clone()).await.unwrap();
+    }
+
+    /// Imports the themes and shared articles of `content/`.
+    pub async fn import_starter_content(&self) {
+        let args = ["import-content", CONTENT_DIRECTORY];
+        self.run_cli(&args, "").await.assert_success();
     }
 
     /// Runs the real binary on this database.
