@@ -19,9 +19,10 @@ impl FromStr for Timestamp {
     type Err = String;
 
     fn from_str(text: &str) -> Result<Self, String> {
-        let time = DateTime::parse_from_rfc3339(text)
-            .map_err(|_| "must be an RFC 3339 time, such as 2027-07-10T16:00:00Z")?
-            .to_utc();
+        // Unlike `parse_from_rfc3339`, this also accepts an offset with no colon.
+        let time: DateTime<Utc> = text
+            .parse()
+            .map_err(|_| "must be an RFC 3339 time, such as 2027-07-10T16:00:00Z")?;
         if !YEAR_RANGE.contains(&time.year()) {
             let (first, last) = YEAR_RANGE.into_inner();
             return Err(format!("the year must be between {first} and {last}"));
@@ -49,8 +50,10 @@ mod tests {
 
     #[test]
     fn converts_an_offset_to_utc() {
-        let timestamp: Timestamp = "2027-07-10T18:00:00+02:00".parse().unwrap();
-        assert_eq!(timestamp.0.to_rfc3339(), "2027-07-10T16:00:00+00:00");
+        for text in ["2027-07-10T18:00:00+02:00", "2027-07-10T18:00:00+0200"] {
+            let timestamp: Timestamp = text.parse().unwrap();
+            assert_eq!(timestamp.0.to_rfc3339(), "2027-07-10T16:00:00+00:00");
+        }
     }
 
     #[test]

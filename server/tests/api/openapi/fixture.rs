@@ -21,11 +21,11 @@ const CREATE_OPERATIONS: [(&str, &str); 10] = [
     ("reports", "PUT /devices/{deviceId}/reports/{reportId}"),
 ];
 
-/// One resource of each kind in municipality A, with the editor and the device that own them.
+/// One resource of each kind in municipality A, with the admin and the device that created them.
 pub struct ResourceFixture {
     pub app: TestApp,
     pub ids: ResourceIds,
-    editor: TestClient,
+    admin: TestClient,
     device: TestClient,
 }
 
@@ -42,7 +42,7 @@ impl ResourceFixture {
                 ("cap", json!(Uuid::new_v4())),
                 ("files", json!(Uuid::new_v4())),
             ]),
-            editor: app.sign_in(Role::Editor, MUNICIPALITY_A).await,
+            admin: app.sign_in(Role::Admin, MUNICIPALITY_A).await,
             device: app.with_token(&generate_token()),
             app,
         };
@@ -50,11 +50,11 @@ impl ResourceFixture {
         fixture
     }
 
-    pub fn get_owner(&self, operation: &Operation) -> &TestClient {
+    pub fn get_authorized_client(&self, operation: &Operation) -> &TestClient {
         if operation.is_device_route() {
             &self.device
         } else {
-            &self.editor
+            &self.admin
         }
     }
 
@@ -79,7 +79,8 @@ impl ResourceFixture {
             // The client chooses the id of a device or a report. The response has the others.
             self.ids.insert(collection, json!(Uuid::new_v4()));
             let request = build_example_request(&operation, &self.ids);
-            let response = send_operation(self.get_owner(&operation), &operation, &request).await;
+            let response =
+                send_operation(self.get_authorized_client(&operation), &operation, &request).await;
             let status = response.status();
             let body: Value = response.json().await.unwrap_or_default();
             assert!(status.is_success(), "{operation}: {body}");

@@ -81,8 +81,12 @@ async fn generated_invalid_requests_never_get_a_server_error() {
             let mut request = build_example_request(&operation, &fixture.ids);
             *request.pointer_mut(&pointer).unwrap() = value;
 
-            let response =
-                send_operation(fixture.get_owner(&operation), &operation, &request).await;
+            let response = send_operation(
+                fixture.get_authorized_client(&operation),
+                &operation,
+                &request,
+            )
+            .await;
 
             let status = response.status();
             assert!(!status.is_server_error(), "{description}: {status}");
