@@ -33,7 +33,7 @@ pub struct StreamMessage {
 #[derive(Clone, Default)]
 struct ChannelState {
     message: Option<Arc<StreamMessage>>,
-    /// Always newer than `message`.
+    /// The latest heartbeat since `message` last changed.
     heartbeat: Option<Arc<Event>>,
 }
 
@@ -62,9 +62,12 @@ impl StreamChannel {
     /// Stores `message` for future subscribers, and wakes the current ones if its ETag is new.
     pub fn send_message(&self, message: &Arc<StreamMessage>) {
         self.0.send_if_modified(|state| {
-            state.heartbeat = None;
             let previous = state.message.replace(message.clone());
-            previous.is_none_or(|previous| previous.etag != message.etag)
+            let is_changed = previous.is_none_or(|previous| previous.etag != message.etag);
+            if is_changed {
+                state.heartbeat = None;
+            }
+            is_changed
         });
     }
 
