@@ -95,14 +95,8 @@ async fn a_real_crisis_closes_the_events_of_the_exercise_and_notifies_the_real_o
     editor.start_crisis().await;
 
     let notifications = json!(device.list_notifications().await);
-    assert_eq!(
-        collect_field(&notifications, "kind"),
-        json!(["alert", "allClear"])
-    );
-    assert_eq!(
-        collect_field(&notifications, "isExercise"),
-        json!([false, true])
-    );
+    assert_eq!(list_field(&notifications, "kind"), ["alert", "allClear"]);
+    assert_eq!(list_field(&notifications, "isExercise"), [false, true]);
 }
 
 #[tokio::test]

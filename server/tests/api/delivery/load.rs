@@ -1,5 +1,6 @@
 use entity::accounts::Role;
 use futures_util::future::join_all;
+use futures_util::{StreamExt, stream};
 use sea_orm::{ConnectionTrait, TransactionTrait};
 use serde_json::json;
 use vigie_server::database::build_statement;
@@ -47,4 +48,21 @@ async fn concurrent_warnings_for_overlapping_municipalities_are_all_delivered() 
     join_all(publications).await;
 
     assert_eq!(device.list_notifications().await.len(), 9);
+}
+
+#[tokio::test]
+async fn sigkill_during_publications_loses_no_acknowledged_alert() {
+    let (app, editor, device) = spawn_alert_fixture().await;
+    let process = ServerProcess::spawn(app.database.clone(), &[]).await;
+    let client = TestClient::new(process.address, editor.token.as_deref());
+    let publications = stream::repeat_with(|| client.publish_event(json!({})));
+    let mut publications = publications.buffer_unordered(3);
+    let acknowledged_events: Vec<_> = publications.by_ref().take(10).collect().await;
+
+    drop(process);
+
+    let notified_ids = list_field(&json!(device.list_notifications().await), "eventId");
+    for event in acknowledged_events {
+        assert!(notified_ids.contains(&event["id"]));
+    }
 }

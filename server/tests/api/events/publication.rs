@@ -2,6 +2,7 @@ use entity::accounts::Role;
 use futures_util::future::join_all;
 use serde_json::json;
 
+use crate::content::spawn_with_content;
 use crate::support::*;
 
 #[tokio::test]
@@ -140,10 +141,7 @@ async fn the_snapshot_lists_open_events_by_severity_then_closed_ones() {
 
     let snapshot = app.get_snapshot(MUNICIPALITY_A).await;
 
-    assert_eq!(
-        collect_field(&snapshot["events"], "severity"),
-        json!([3, 2, 1, 4])
-    );
+    assert_eq!(list_field(&snapshot["events"], "severity"), [3, 2, 1, 4]);
 }
 
 #[tokio::test]
@@ -173,4 +171,13 @@ async fn the_staff_list_continues_from_its_cursor() {
     let second_page = editor.get(&format!("{EVENTS_PATH}?cursor={cursor}")).await;
 
     assert_eq!(second_page.json()["items"], json!([oldest_event]));
+}
+
+#[tokio::test]
+async fn an_event_links_a_shared_article() {
+    let (_app, editor) = spawn_with_content().await;
+
+    let event = editor.publish_event(json!({ "articleId": "flood" })).await;
+
+    assert_eq!(event["articleId"], "flood");
 }

@@ -14,10 +14,10 @@ async fn updates_are_listed_newest_first_with_the_state_after_each() {
         .update_event(&event, json!({ "instruction": "evacuate" }))
         .await;
 
-    assert_eq!(collect_field(&event["updates"], "severity"), json!([4, 4]));
+    assert_eq!(list_field(&event["updates"], "severity"), [4, 4]);
     assert_eq!(
-        collect_field(&event["updates"], "instruction"),
-        json!(["evacuate", "shelterIndoors"])
+        list_field(&event["updates"], "instruction"),
+        ["evacuate", "shelterIndoors"]
     );
 }
 
@@ -118,6 +118,22 @@ async fn each_step_of_an_event_is_in_the_audit_log() {
     let path = format!("/staff/municipalities/{MUNICIPALITY_A}/audit-log");
     let page = editor.get(&path).await.json();
 
-    let expected = json!(["eventClosed", "eventUpdated", "eventPublished"]);
-    assert_eq!(collect_field(&page["items"], "action"), expected);
+    let expected = ["eventClosed", "eventUpdated", "eventPublished"];
+    assert_eq!(list_field(&page["items"], "action"), expected);
+}
+
+#[tokio::test]
+async fn an_event_is_returned_with_its_newest_100_updates() {
+    let (app, editor, _) = spawn_alert_fixture().await;
+    let event = editor.publish_event(json!({})).await;
+    app.execute_sql(
+        "INSERT INTO event_update (id, event_id, text_fr, severity, created_at)
+         SELECT gen_random_uuid(), id, 'Ancien', 3, started_at FROM event, generate_series(1, 150)",
+    )
+    .await;
+
+    let event = editor.update_event(&event, json!({ "severity": 4 })).await;
+
+    assert_eq!(event["updates"].as_array().unwrap().len(), 100);
+    assert_eq!(event["updates"][0]["severity"], 4);
 }

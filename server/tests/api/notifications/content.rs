@@ -74,8 +74,5 @@ async fn a_severity_4_event_is_urgent_and_precedes_a_quiet_yellow_warning() {
 
     let notifications = json!(device.list_notifications().await);
     assert_eq!(notifications[0]["eventId"], event["id"]);
-    assert_eq!(
-        collect_field(&notifications, "channel"),
-        json!(["urgent", "quiet"])
-    );
+    assert_eq!(list_field(&notifications, "channel"), ["urgent", "quiet"]);
 }

@@ -131,5 +131,5 @@ async fn the_preview_of_a_crisis_counts_only_the_devices_that_each_alert_newly_r
 
     let previews = fetch_preview(&editor, CRISIS_PATH, json!({ "level": "active" })).await;
 
-    assert_eq!(collect_field(&previews, "deviceCount"), json!([2, 1]));
+    assert_eq!(list_field(&previews, "deviceCount"), [2, 1]);
 }

@@ -65,8 +65,8 @@ async fn after_a_move_the_stream_carries_the_alerts_of_the_new_municipality_only
 
     let notifications = stream.read_event("notifications").await;
     assert_eq!(
-        collect_field(&notifications, "municipalityId"),
-        json!([MUNICIPALITY_B])
+        list_field(&notifications, "municipalityId"),
+        [MUNICIPALITY_B]
     );
 }
 

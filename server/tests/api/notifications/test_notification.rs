@@ -31,7 +31,7 @@ async fn does_not_reach_another_device_with_the_same_registration() {
     editor.publish_warning(json!({})).await;
 
     let notifications = other_stream.read_event("notifications").await;
-    assert_eq!(collect_field(&notifications, "kind"), json!(["alert"]));
+    assert_eq!(list_field(&notifications, "kind"), ["alert"]);
 }
 
 #[tokio::test]

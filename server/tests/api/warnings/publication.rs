@@ -47,8 +47,8 @@ async fn the_snapshot_lists_orange_before_yellow() {
     let snapshot = app.get_snapshot(MUNICIPALITY_A).await;
 
     assert_eq!(
-        collect_field(&snapshot["warnings"], "level"),
-        json!(["orange", "yellow"])
+        list_field(&snapshot["warnings"], "level"),
+        ["orange", "yellow"]
     );
 }
 
