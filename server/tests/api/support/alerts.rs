@@ -26,16 +26,6 @@ pub fn merge_json(mut object: Value, overrides: Value) -> Value {
     object
 }
 
-/// Returns the JSON array of the `field` of each object in `array`.
-pub fn collect_field(array: &Value, field: &str) -> Value {
-    array
-        .as_array()
-        .unwrap()
-        .iter()
-        .map(|item| item[field].clone())
-        .collect()
-}
-
 pub fn add_hours_to_now(hours: i64) -> DateTime<Utc> {
     Utc::now() + TimeDelta::hours(hours)
 }

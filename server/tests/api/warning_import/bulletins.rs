@@ -93,8 +93,9 @@ pub fn select_fields(body: &Value, fields: &[&str]) -> Value {
 }
 
 pub async fn list_stored_levels(app: &TestApp, municipality_id: &str) -> Value {
-    collect_field(
+    list_field(
         &app.get_snapshot(municipality_id).await["warnings"],
         "level",
     )
+    .into()
 }

@@ -67,8 +67,8 @@ async fn each_source_reports_its_last_issue_time() {
     let sources = admin.get("/staff/warning-sources").await.json();
 
     assert_eq!(
-        collect_field(&sources, "issuedAt"),
-        json!([get_time(-1), null])
+        list_field(&sources, "issuedAt"),
+        [json!(get_time(-1)), json!(null)]
     );
 }
 
@@ -83,6 +83,6 @@ async fn a_lapsed_bulletin_shows_no_level_and_flags_its_source() {
     .await;
 
     let sources = admin.get("/staff/warning-sources").await.json();
-    assert_eq!(collect_field(&sources, "isLapsed"), json!([false, true]));
+    assert_eq!(list_field(&sources, "isLapsed"), [false, true]);
     assert_eq!(list_stored_levels(&app, MUNICIPALITY_A).await, json!([]));
 }

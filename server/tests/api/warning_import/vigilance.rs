@@ -10,8 +10,8 @@ async fn warns_every_municipality_of_the_department_and_no_other() {
     let result = import_bulletin(&admin, &build_simple_map(-1, RAIN, ORANGE)).await;
 
     assert_eq!(
-        collect_field(&result["warnings"], "municipalityId"),
-        json!([MUNICIPALITY_A, MUNICIPALITY_B])
+        list_field(&result["warnings"], "municipalityId"),
+        [MUNICIPALITY_A, MUNICIPALITY_B]
     );
 }
 
@@ -113,8 +113,8 @@ async fn a_coastal_warning_adds_to_the_warnings_of_its_department() {
 
     let snapshot = app.get_snapshot(MUNICIPALITY_A).await;
     assert_eq!(
-        collect_field(&snapshot["warnings"], "hazard"),
-        json!(["rainFlood", "coastalFlood"])
+        list_field(&snapshot["warnings"], "hazard"),
+        ["rainFlood", "coastalFlood"]
     );
 }
 
