@@ -5,6 +5,7 @@ const EXPLAINED_CODES = [
   'invalidCredentials',
   'forbidden',
   'crisisRequired',
+  'alreadyReviewed',
   'eventClosed',
   'outsideMunicipality',
   'versionConflict',

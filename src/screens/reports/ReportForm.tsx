@@ -15,7 +15,7 @@ import { selectHasDraftContent } from '../../store/reportSelectors';
 import { EMPTY_REPORT_DRAFT, reportDraftChanged } from '../../store/slices/reportsSlice';
 import { DetailsStep } from './DetailsStep';
 import { LocationStep } from './LocationStep';
-import { getFormValues } from './reportFormValues';
+import { getFormValues, type ReportFormValues } from './reportFormValues';
 import { ThemeStep } from './ThemeStep';
 
 const STEPS = [ThemeStep, LocationStep, DetailsStep];
@@ -35,6 +35,7 @@ export function ReportForm({ onSubmit }: { onSubmit: () => Promise<void> }): Rea
   const { errors, isSubmitting } = form.formState;
   const Step = STEPS[stepIndex] ?? ThemeStep;
   const isLastStep = stepIndex === STEPS.length - 1;
+  const isSending = isLastStep && isSubmitting;
 
   function openStep(index: number): void {
     setStepIndex(index);
@@ -55,7 +56,8 @@ export function ReportForm({ onSubmit }: { onSubmit: () => Promise<void> }): Rea
     }
   }
 
-  async function completeStep(): Promise<void> {
+  async function completeStep(values: ReportFormValues): Promise<void> {
+    store.dispatch(reportDraftChanged(values));
     if (!isLastStep) {
       openStep(stepIndex + 1);
       return;
@@ -77,7 +79,7 @@ export function ReportForm({ onSubmit }: { onSubmit: () => Promise<void> }): Rea
 
   useFormChanges(form, values => {
     // A late autocorrection must not recreate the draft that has just been submitted.
-    if (!isSubmitting) {
+    if (!isSending) {
       store.dispatch(reportDraftChanged(values));
     }
   });
@@ -102,7 +104,7 @@ export function ReportForm({ onSubmit }: { onSubmit: () => Promise<void> }): Rea
             <Button
               label={t(isLastStep ? 'reports.form.submit' : 'common.continue')}
               icon={isLastStep ? 'send' : undefined}
-              isLoading={isLastStep && isSubmitting}
+              isLoading={isSending}
               onPress={submitStep}
             />
           </>

@@ -110,7 +110,7 @@ describe('location', () => {
   it('takes the location in words, with neither the map nor a position', async () => {
     await openLocationStep(LOCATION_REFUSED);
 
-    await pressButton('Give the location without the map');
+    await pressButton('Locate it without the map');
     await enterText('Street or landmark', 'Rue du Port');
     await pressButton('Use this location', 'Continue', 'Submit');
 

@@ -6,8 +6,7 @@ import { useFormatters } from '../../i18n/useFormatters';
 import { type Coordinates, findMunicipalityIdAt } from '../../services/rules/geometry';
 import { selectBoundaries } from '../../store/selectors';
 
-export type PinStatus =
-  'missing' | 'outsideCoveredArea' | 'reportingDisabled' | 'unverified' | 'open';
+type PinStatus = 'missing' | 'outsideCoveredArea' | 'reportingDisabled' | 'unverified' | 'open';
 
 interface Pin {
   status: PinStatus;

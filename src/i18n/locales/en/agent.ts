@@ -177,6 +177,7 @@ export const agent: typeof fr = {
     invalidCredentials: 'Wrong identifier or password.',
     forbidden: 'Your account does not allow this.',
     crisisRequired: 'An agent can publish only while the crisis cell is active.',
+    alreadyReviewed: 'This report has already been reviewed.',
     eventClosed: 'This event is already closed.',
     outsideMunicipality: 'Place the pin inside the municipality.',
     versionConflict:

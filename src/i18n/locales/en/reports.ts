@@ -50,7 +50,7 @@ export const reports: typeof fr = {
     unverified: 'Whether reporting is open will be checked on sending.',
   },
   landmark: {
-    open: 'Give the location without the map',
+    open: 'Locate it without the map',
     title: 'Describe the location',
     message:
       'Your description is added to the note. Without a pin, the report is placed in the centre of the municipality.',

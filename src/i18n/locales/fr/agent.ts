@@ -30,7 +30,7 @@ export const agent = {
   tabs: {
     reports: 'À valider',
     events: 'Événements',
-    shelters: 'Lieux d’accueil',
+    shelters: 'Abris',
   },
   empty: {
     reports: {
@@ -179,6 +179,7 @@ export const agent = {
     invalidCredentials: 'Identifiant ou mot de passe incorrect.',
     forbidden: 'Votre compte ne permet pas cette action.',
     crisisRequired: 'Un agent ne publie que lorsque la cellule de crise est activée.',
+    alreadyReviewed: 'Ce signalement a déjà été traité.',
     eventClosed: 'Cet événement est déjà clôturé.',
     outsideMunicipality: 'Placez le repère dans la commune.',
     versionConflict:
