@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, View } from 'react-native';
+import { Animated, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Notification } from '../../api/schema';
 import { useAnnouncer } from '../../hooks/useAnnouncer';
@@ -20,6 +20,7 @@ import { AppText, Card, Icon, IconButton, type IconName, Touchable } from '../co
 
 /** The instruction leads the body, so only the description is ever cut. */
 const MAX_BODY_LINE_COUNT = 4;
+const MAX_HEIGHT_RATIO = 0.75;
 
 type BannerVariant = Notification['channel'] | 'allClear' | 'test' | 'exercise';
 
@@ -57,6 +58,7 @@ export function NotificationBanner({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
   const { isLargeText } = useTheme();
   const { title, body } = notification;
   const { icon, tone } = APPEARANCES[getVariant(notification)];
@@ -82,26 +84,28 @@ export function NotificationBanner({
       style={[styles.container, { top: insets.top + spacing.sm, opacity }]}
     >
       <Card tone={tone} style={styles.card}>
-        <Touchable
-          aria-label={joinLabels(title, body, queuedLabel)}
-          onPress={() => onPress()}
-          style={styles.content}
-        >
-          {!isLargeText && <Icon name={icon} tone={tone} />}
-          <View style={styles.texts}>
-            <AppText variant="label" tone={tone}>
-              {title}
-            </AppText>
-            <AppText variant="secondary" tone={tone} numberOfLines={MAX_BODY_LINE_COUNT}>
-              {body}
-            </AppText>
-            {queuedLabel && (
-              <AppText variant="captionStrong" tone={tone}>
-                {queuedLabel}
+        <ScrollView alwaysBounceVertical={false} style={{ maxHeight }}>
+          <Touchable
+            aria-label={joinLabels(title, body, queuedLabel)}
+            onPress={() => onPress()}
+            style={styles.content}
+          >
+            {!isLargeText && <Icon name={icon} tone={tone} />}
+            <View style={styles.texts}>
+              <AppText variant="label" tone={tone}>
+                {title}
               </AppText>
-            )}
-          </View>
-        </Touchable>
+              <AppText variant="secondary" tone={tone} numberOfLines={MAX_BODY_LINE_COUNT}>
+                {body}
+              </AppText>
+              {queuedLabel && (
+                <AppText variant="captionStrong" tone={tone}>
+                  {queuedLabel}
+                </AppText>
+              )}
+            </View>
+          </Touchable>
+        </ScrollView>
         <IconButton
           icon="close"
           tone={tone}
@@ -123,6 +127,6 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.onSolid,
     boxShadow: shadow.floating,
   },
-  content: { flex: 1, flexDirection: 'row', gap: spacing.md, padding: spacing.md, paddingRight: 0 },
+  content: { flexDirection: 'row', gap: spacing.md, padding: spacing.md, paddingRight: 0 },
   texts: { flex: 1, gap: spacing.xxs },
 }));

@@ -73,6 +73,7 @@ export function EventDetailScreen({ route }: RootScreenProps<'EventDetail'>): Re
       }
     >
       <EventBadges event={event} />
+      <EventInstruction event={event} />
       {event.isExercise && (
         <Notice
           icon={EXERCISE_ICON}
@@ -80,7 +81,6 @@ export function EventDetailScreen({ route }: RootScreenProps<'EventDetail'>): Re
           message={t('alerts.event.exerciseMessage')}
         />
       )}
-      <EventInstruction event={event} />
       <View>
         <TranslatedText
           role="heading"
