@@ -23,7 +23,7 @@ export async function applyChange(change: () => unknown): Promise<void> {
 }
 
 /** Mounts the real `App` on a phone that is already launched. */
-export async function mountApp(phone: TestPhone): Promise<void> {
+async function mountApp(phone: TestPhone): Promise<void> {
   render(
     <SafeAreaProvider initialMetrics={SAFE_AREA_METRICS}>
       <App runtime={phone.runtime} />

@@ -17,7 +17,7 @@ import { useAppSelector } from './useStore';
 import { useLanguage } from './useSystem';
 
 /** `last` is the one kept when the position is unknown or outside the territory. */
-export type MunicipalitySource = 'manual' | 'gps' | 'last';
+type MunicipalitySource = 'manual' | 'gps' | 'last';
 
 interface CurrentMunicipality {
   /** Null until one is chosen or detected. */

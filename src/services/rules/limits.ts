@@ -6,8 +6,6 @@ export const LIMITS = {
   descriptionLength: 4000,
   noteLength: 500,
   rejectReasonLength: 500,
-  articleBytes: 100_000,
-  photoBytes: 2 * MEBIBYTE,
   pdfBytes: 50 * MEBIBYTE,
   importBytes: 32 * MEBIBYTE,
   followedMunicipalityCount: 5,

@@ -24,7 +24,7 @@ const settingsSchema = v.object({
 });
 
 type SettingsState = v.InferOutput<typeof settingsSchema>;
-export type LanguageSetting = SettingsState['language'];
+type LanguageSetting = SettingsState['language'];
 export type Appearance = SettingsState['appearance'];
 export type LocationMode = SettingsState['locationMode'];
 
