@@ -57,8 +57,10 @@ export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStack
   Name
 >;
 
-/** The parameters of `Tabs` that open Home itself, whatever its stack shows. */
-export const HOME_PARAMS = { screen: 'HomeTab', params: { screen: 'Home', pop: true } } as const;
+/** The parameters of `Tabs` that open Home. React Navigation acts on each such object only once. */
+export function createHomeParams(): NavigatorScreenParams<TabParamList> {
+  return { screen: 'HomeTab', params: { screen: 'Home', pop: true } };
+}
 
 export const RootStack = createNativeStackNavigator<RootStackParamList>();
 

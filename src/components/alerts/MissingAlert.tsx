@@ -2,7 +2,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useFreshness } from '../../hooks/useSituation';
-import { HOME_PARAMS, useRootNavigation } from '../../navigation/routes';
+import { createHomeParams, useRootNavigation } from '../../navigation/routes';
 import { EmergencyCall, EmptyState, ErrorState, Header, Screen, SkeletonList } from '../common';
 
 interface MissingAlertProps {
@@ -37,7 +37,7 @@ function LookupStatus({ municipalityId }: MissingAlertProps): ReactElement {
       message={t('alerts.missing.message')}
       action={{
         label: t('alerts.missing.action'),
-        onPress: () => navigation.popTo('Tabs', HOME_PARAMS),
+        onPress: () => navigation.popTo('Tabs', createHomeParams()),
       }}
     />
   );

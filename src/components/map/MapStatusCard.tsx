@@ -5,7 +5,7 @@ import { usePendingAction } from '../../hooks/usePendingAction';
 import { useRefresh } from '../../hooks/useRefresh';
 import { useSituation } from '../../hooks/useSituation';
 import { useFormatters } from '../../i18n/useFormatters';
-import { HOME_PARAMS, useRootNavigation } from '../../navigation/routes';
+import { createHomeParams, useRootNavigation } from '../../navigation/routes';
 import { shadow, size, spacing, useTheme } from '../../theme';
 import {
   AppText,
@@ -76,7 +76,7 @@ function UnmappedEventsNotice({ count }: { count: number }): ReactElement {
       tone="warning"
       icon="alert"
       title={t('map.unmappedEvents', { count })}
-      onPress={() => navigation.navigate('Tabs', HOME_PARAMS)}
+      onPress={() => navigation.navigate('Tabs', createHomeParams())}
     />
   );
 }
