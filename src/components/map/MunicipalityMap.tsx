@@ -27,18 +27,18 @@ import { ThemedMap } from './ThemedMap';
 function useMapPadding(hasList: boolean): MapPadding {
   const { top } = useSafeAreaInsets();
   const { height } = useWindowDimensions();
-  const { fontScale } = useTheme();
+  const overlayScale = useTheme().isLargeText ? 2 : 1;
   return useMemo(() => {
     const panelHeight = hasList
       ? height * sheetHeightRatio.collapsed
-      : mapSize.statusCardHeight * fontScale;
+      : mapSize.statusCardHeight * overlayScale;
     return {
-      top: top + size.header * fontScale,
+      top: top + size.header * overlayScale,
       right: spacing.xs,
       bottom: panelHeight + spacing.lg + size.control,
       left: spacing.xs,
     };
-  }, [top, height, fontScale, hasList]);
+  }, [top, height, overlayScale, hasList]);
 }
 
 interface MunicipalityMapProps {
