@@ -8,7 +8,7 @@ import {
   type Tone,
   type ToneName,
 } from './colors';
-import { createTypography, type Typography } from './typography';
+import { createTypography, MAX_FONT_SCALE, type Typography } from './typography';
 
 const LARGE_TEXT_FONT_SCALE = 1.3;
 /** Window widths divided by the font scale. */
@@ -20,6 +20,7 @@ export interface Theme {
   colors: Colors;
   tones: Record<ToneName, Tone>;
   typography: Typography;
+  fontScale: number;
   /** True when side-by-side content must stack to leave its text enough width. */
   isLargeText: boolean;
   /** True when a row has no room for an icon, a title and a value together. */
@@ -33,6 +34,7 @@ export function createTheme(isDark: boolean, fontScale: number, width: number): 
     colors: isDark ? DARK_COLORS : LIGHT_COLORS,
     tones: isDark ? DARK_TONES : LIGHT_TONES,
     typography: createTypography(fontScale),
+    fontScale: Math.min(fontScale, MAX_FONT_SCALE),
     isLargeText: fontScale >= LARGE_TEXT_FONT_SCALE || scaledWidth < MIN_ROW_LAYOUT_WIDTH,
     isNarrow: scaledWidth < MIN_REGULAR_WIDTH,
   };

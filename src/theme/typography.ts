@@ -6,7 +6,7 @@ export const FONT_FAMILIES = {
   semiBold: 'Inter-SemiBold',
 } as const;
 
-const MAX_FONT_SCALE = 2;
+export const MAX_FONT_SCALE = 2;
 
 interface TextVariantStyle {
   fontFamily: string;
