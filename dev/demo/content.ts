@@ -55,7 +55,7 @@ export function getDemoFilePath(fileName: string): string {
   return path.join(__dirname, 'files', fileName);
 }
 
-async function uploadFile(client: StaffClient, fileName: string): Promise<StoredFile> {
+export async function uploadFile(client: StaffClient, fileName: string): Promise<StoredFile> {
   const form = new FormData();
   form.append('file', new File([await readFile(getDemoFilePath(fileName))], fileName));
   return getResponseBody(

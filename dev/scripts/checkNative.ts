@@ -1,15 +1,19 @@
 // Checks what a native build needs and what runs without the iOS and Android SDKs.
-import { execFileSync } from 'node:child_process';
-import { readdirSync, readFileSync, statSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { mkdir, rm } from 'node:fs/promises';
 import path from 'node:path';
 
 import { dependencies } from '../../package.json';
 import { runCommand, runScript } from './commands';
 import { OUTPUT_DIRECTORY, ROOT_DIRECTORY } from './paths';
+import {
+  buildReleaseBundle,
+  MAX_BUNDLE_SIZE_BYTES,
+  PLATFORMS,
+  runReactNativeCli,
+  type PlatformName,
+} from './releaseBundle';
 
-const PLATFORMS = ['ios', 'android'] as const;
-const MAX_BUNDLE_SIZE_BYTES = 3_500_000;
 const NATIVE_OUTPUT_DIRECTORY = path.join(OUTPUT_DIRECTORY, 'native');
 const MODULES_DIRECTORY = path.join(ROOT_DIRECTORY, 'node_modules');
 const HERMESC_DIRECTORY = process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin';
@@ -20,14 +24,8 @@ const HERMESC_PATH = path.join(
   'hermesc',
 );
 
-type PlatformName = (typeof PLATFORMS)[number];
-
 interface AutolinkingConfig {
   dependencies: Record<string, { platforms: Record<PlatformName, object | null> }>;
-}
-
-function runReactNativeCli(args: string[]): string {
-  return execFileSync('npx', ['react-native', ...args], { cwd: ROOT_DIRECTORY, encoding: 'utf8' });
 }
 
 function isNativeLibrary(name: string): boolean {
@@ -72,31 +70,22 @@ function findDevSources(sourceMapPath: string): string[] {
 }
 
 function checkReleaseBundle(platform: PlatformName): void {
-  const bundlePath = path.join(NATIVE_OUTPUT_DIRECTORY, `${platform}.bundle`);
-  const sourceMapPath = `${bundlePath}.map`;
-  runReactNativeCli([
-    'bundle',
-    `--platform=${platform}`,
-    '--dev=false',
-    '--entry-file=index.js',
-    `--bundle-output=${bundlePath}`,
-    `--sourcemap-output=${sourceMapPath}`,
-    `--assets-dest=${path.join(NATIVE_OUTPUT_DIRECTORY, platform)}`,
-  ]);
-
+  const { bundlePath, sourceMapPath, sizeBytes } = buildReleaseBundle(
+    platform,
+    NATIVE_OUTPUT_DIRECTORY,
+  );
   const devSources = findDevSources(sourceMapPath);
   if (devSources.length > 0) {
     throw new Error(`The ${platform} release bundle includes ${devSources.join(', ')}.`);
   }
-  const { size } = statSync(bundlePath);
-  if (size > MAX_BUNDLE_SIZE_BYTES) {
+  if (sizeBytes > MAX_BUNDLE_SIZE_BYTES) {
     throw new Error(
-      `The ${platform} release bundle has ${size} bytes, above the limit of ${MAX_BUNDLE_SIZE_BYTES}.`,
+      `The ${platform} release bundle has ${sizeBytes} bytes, above the limit of ${MAX_BUNDLE_SIZE_BYTES}.`,
     );
   }
   runCommand(HERMESC_PATH, ['-O', '-w', '-emit-binary', `-out=${bundlePath}.hbc`, bundlePath]);
   console.log(
-    `Release bundle for ${platform}: ${size} bytes, nothing from dev/, compiled by hermesc.`,
+    `Release bundle for ${platform}: ${sizeBytes} bytes, nothing from dev/, compiled by hermesc.`,
   );
 }
 
