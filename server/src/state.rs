@@ -12,7 +12,7 @@ use crate::database;
 use crate::delivery::AlertState;
 use crate::devices::DeviceState;
 use crate::error::AppResult;
-use crate::files::{FileStorage, ImageWorkers};
+use crate::files::FileStorage;
 use crate::reports::build_address_limiter;
 use crate::settings::Settings;
 
@@ -31,7 +31,6 @@ pub struct SharedState {
     pub alerts: AlertState,
     pub content_cache: ContentCache,
     pub files: FileStorage,
-    pub image_workers: ImageWorkers,
     pub report_address_limiter: RateLimiter,
     pub devices: DeviceState,
 }
@@ -49,7 +48,6 @@ impl AppState {
             alerts: AlertState::default(),
             content_cache: ContentCache::default(),
             files: FileStorage::new(settings.upload_directory.clone()),
-            image_workers: ImageWorkers::default(),
             report_address_limiter: build_address_limiter(&settings),
             devices: DeviceState::new(&settings),
             settings,

@@ -1,43 +1,36 @@
 //! Decoding and re-encoding of uploaded images. Re-encoding drops all metadata, GPS included.
 
-use std::io::Cursor;
-use std::sync::Arc;
+use std::io::{self, Cursor};
+use std::sync::LazyLock;
 
 use image::codecs::jpeg::JpegEncoder;
 use image::metadata::Orientation;
 use image::{
     DynamicImage, ImageDecoder, ImageError, ImageFormat, ImageReader, ImageResult, Limits,
 };
-use tokio::sync::Semaphore;
+use tokio::runtime::{Builder, Runtime};
+use tokio_util::task::AbortOnDropHandle;
 
 use crate::error::{AppError, AppResult};
 
 const JPEG_QUALITY: u8 = 82;
-const MAX_CONCURRENT_TASKS: usize = 2;
+const IMAGE_THREAD_COUNT: usize = 2;
 
-/// Runs image tasks off the async threads, few at a time, which bounds their memory and CPU share.
-pub struct ImageWorkers(Arc<Semaphore>);
+/// Bounds the CPU share and the memory of image tasks. A semaphore over the shared blocking pool
+/// would not bound memory: the allocator keeps freed pixel buffers on each thread that used them.
+static IMAGE_THREAD_POOL: LazyLock<io::Result<Runtime>> = LazyLock::new(|| {
+    Builder::new_current_thread()
+        .thread_name("image")
+        .max_blocking_threads(IMAGE_THREAD_COUNT)
+        .build()
+});
 
-impl Default for ImageWorkers {
-    fn default() -> Self {
-        Self(Arc::new(Semaphore::new(MAX_CONCURRENT_TASKS)))
-    }
-}
-
-impl ImageWorkers {
-    pub async fn run_task<T: Send + 'static>(
-        &self,
-        task: impl FnOnce() -> AppResult<T> + Send + 'static,
-    ) -> AppResult<T> {
-        let permit = self.0.clone().acquire_owned().await;
-        let permit = permit.map_err(AppError::internal)?;
-        // The task owns the permit, because it keeps running when its request is cancelled.
-        tokio::task::spawn_blocking(move || {
-            let _permit = permit;
-            task()
-        })
-        .await?
-    }
+/// Queues `task` on the image threads. It is skipped if its request is cancelled before it starts.
+pub async fn run_image_task<T: Send + 'static>(
+    task: impl FnOnce() -> AppResult<T> + Send + 'static,
+) -> AppResult<T> {
+    let thread_pool = IMAGE_THREAD_POOL.as_ref().map_err(AppError::internal)?;
+    AbortOnDropHandle::new(thread_pool.spawn_blocking(task)).await?
 }
 
 /// Decodes an image and turns it upright, scaled down to `output_side` pixels on its long side.

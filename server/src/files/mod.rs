@@ -13,7 +13,7 @@ use crate::error::AppResult;
 use crate::jobs::Job;
 use crate::state::AppState;
 
-pub use images::{ImageWorkers, decode_image, encode_image, scale_down};
+pub use images::{decode_image, encode_image, run_image_task, scale_down};
 pub use routes::routes;
 pub use storage::{Directory, FileStorage, StagedFile};
 pub use upload::{FileForm, SpooledFile, UploadLimit};

@@ -7,7 +7,7 @@ use sea_orm::ActiveValue::{NotSet, Set};
 use tokio::io::AsyncReadExt;
 use uuid::Uuid;
 
-use super::images::{decode_image, encode_image};
+use super::images::{decode_image, encode_image, run_image_task};
 use super::storage::{Directory, StagedFile};
 use crate::error::{AppError, AppResult, ErrorCode};
 use crate::state::AppState;
@@ -26,8 +26,8 @@ pub async fn store_file(state: &AppState, upload: StagedFile) -> AppResult<store
     let file_type = detect_file_type(&upload.path).await?;
     match file_type {
         FileType::Pdf => tokio::fs::rename(&upload.path, &file.path).await?,
-        FileType::Jpeg => write_image(state, upload, ImageFormat::Jpeg, &file.path).await?,
-        FileType::Png => write_image(state, upload, ImageFormat::Png, &file.path).await?,
+        FileType::Jpeg => write_image(upload, ImageFormat::Jpeg, &file.path).await?,
+        FileType::Png => write_image(upload, ImageFormat::Png, &file.path).await?,
     }
     file.sync_to_disk().await?;
 
@@ -56,19 +56,14 @@ async fn detect_file_type(path: &Path) -> AppResult<FileType> {
     }
 }
 
-async fn write_image(
-    state: &AppState,
-    upload: StagedFile,
-    format: ImageFormat,
-    output_path: &Path,
-) -> AppResult<()> {
+async fn write_image(upload: StagedFile, format: ImageFormat, output_path: &Path) -> AppResult<()> {
     let reencode_image = move || {
         let bytes = std::fs::read(&upload.path)?;
         let image = decode_image(&bytes, format, MAX_INPUT_SIDE, STORED_SIDE)
             .map_err(build_invalid_file_error)?;
         encode_image(&image, format)
     };
-    let bytes = state.image_workers.run_task(reencode_image).await?;
+    let bytes = run_image_task(reencode_image).await?;
     Ok(tokio::fs::write(output_path, bytes).await?)
 }
 

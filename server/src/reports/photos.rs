@@ -2,7 +2,9 @@ use image::{DynamicImage, ImageFormat};
 use uuid::Uuid;
 
 use crate::error::{AppError, AppResult, ErrorCode};
-use crate::files::{Directory, FileStorage, StagedFile, decode_image, encode_image, scale_down};
+use crate::files::{
+    Directory, FileStorage, StagedFile, decode_image, encode_image, run_image_task, scale_down,
+};
 use crate::state::AppState;
 
 /// Accepts a 12-megapixel photo that the phone failed to resize.
@@ -21,10 +23,7 @@ impl StagedPhoto {
     /// Turns `upload` upright, re-encodes it without metadata, and flushes the result to disk.
     pub async fn from_upload(state: &AppState, upload: StagedFile) -> AppResult<Self> {
         let storage = state.files.clone();
-        let staged = state
-            .image_workers
-            .run_task(move || write_photo(&storage, &upload))
-            .await?;
+        let staged = run_image_task(move || write_photo(&storage, &upload)).await?;
         tokio::try_join!(staged.photo.sync_to_disk(), staged.thumbnail.sync_to_disk())?;
         Ok(staged)
     }
