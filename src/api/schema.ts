@@ -1844,10 +1844,7 @@ export interface components {
     };
     /** @description A report, as its municipality's staff see it. Nothing identifies the device. */
     StaffReport: components['schemas']['DeviceReport'] & {
-      /**
-       * Format: int64
-       * @description The municipality's other pending reports of the same theme within 200 m.
-       */
+      /** @description The municipality's other pending reports of the same theme within 200 m. */
       nearbyReportCount: number;
       /** Format: date-time */
       receivedAt: string;

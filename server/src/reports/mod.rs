@@ -22,9 +22,7 @@ use crate::state::AppState;
 
 pub use device_service::delete_pending_device_reports;
 pub use photos::remove_photos;
-pub use queries::{
-    PendingSummary, count_pending_reports, list_pending_summaries, list_public_reports,
-};
+pub use queries::{count_pending_reports, list_pending_summaries, list_public_reports};
 pub use submission::build_address_limiter;
 pub use types::PublicReport;
 

@@ -1,4 +1,5 @@
 use entity::accounts::AuditAction;
+use entity::alerts::event;
 use entity::content::{article, article_translation};
 use sea_orm::ActiveValue::{Set, Unchanged};
 use sea_orm::{ActiveModelTrait, ColumnTrait, ConnectionTrait, EntityTrait, QueryFilter};
@@ -14,6 +15,7 @@ use crate::common::version::get_next_version;
 use crate::content::change::record_content_action;
 use crate::content::ordering::check_list_capacity;
 use crate::error::{AppError, AppResult, ErrorCode};
+use crate::snapshots::record_change;
 use crate::territory::find_municipality;
 
 pub async fn create_article(
@@ -76,19 +78,34 @@ pub async fn update_article(
     record_saved_article(db, staff, &stored.id).await
 }
 
-/// Deleting an article deletes its risk. Deleting a copy returns the risk to the shared article.
+/// Deleting an article deletes its risk. The risk and the events of a copy return to its source.
 pub async fn delete_article(
     db: &impl ConnectionTrait,
     staff: &Staff,
     stored: StaffArticle,
 ) -> AppResult<()> {
-    let owner_id = stored.municipality_id.as_deref();
-    if owner_id.is_none() {
+    let Some(owner_id) = stored.municipality_id.as_deref() else {
         return Err(AppError::forbidden("a shared article cannot be deleted"));
-    }
+    };
+    record_change(db, &[owner_id]).await?;
+    event::Entity::update_many()
+        .col_expr(
+            event::Column::ArticleId,
+            stored.source_article_id.clone().into(),
+        )
+        .filter(event::Column::ArticleId.eq(&stored.id))
+        .exec(db)
+        .await?;
     article::Entity::delete_by_id(&stored.id).exec(db).await?;
     let summary = format_summary("Fiche supprimée", "Sheet deleted", &stored.get_title());
-    record_content_action(db, staff, owner_id, AuditAction::ArticleDeleted, summary).await
+    record_content_action(
+        db,
+        staff,
+        Some(owner_id),
+        AuditAction::ArticleDeleted,
+        summary,
+    )
+    .await
 }
 
 /// Replaces all the translations of the articles that `translations` belong to.

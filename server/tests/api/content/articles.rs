@@ -8,7 +8,9 @@ use super::{
     list_risk_article_ids, spawn_with_content,
 };
 use crate::files::fixtures::{encode_jpeg, upload_file};
-use crate::support::{MUNICIPALITY_A, MUNICIPALITY_B, TestClient, TestResponse, list_field};
+use crate::support::{
+    MUNICIPALITY_A, MUNICIPALITY_B, TestClient, TestResponse, list_field, wait_until,
+};
 
 /// Creates an article of municipality A with `value` at the JSON pointer `pointer`.
 async fn create_article_with(editor: &TestClient, pointer: &str, value: Value) -> TestResponse {
@@ -91,6 +93,22 @@ async fn deleting_a_copy_returns_its_risk_to_the_shared_article() {
     editor.delete(&path).await.assert_status(204);
 
     assert_eq!(get_content(&app, MUNICIPALITY_A).await, expected);
+}
+
+#[tokio::test]
+async fn deleting_a_copy_links_its_events_to_the_shared_article() {
+    let (app, editor) = spawn_with_content().await;
+    let copy = copy_flood_article(&editor).await.json();
+    editor
+        .publish_event(json!({ "articleId": copy["id"] }))
+        .await;
+
+    editor.delete(&format_item_path("articles", &copy)).await;
+
+    wait_until(async || {
+        app.get_snapshot(MUNICIPALITY_A).await["events"][0]["articleId"] == "flood"
+    })
+    .await;
 }
 
 #[tokio::test]
