@@ -41,7 +41,9 @@ definePhoneScenario('Warning detail', async ({ staff, openPhone, captureScreen }
 
 definePhoneScenario('In-app banner', async ({ staff, openPhone, captureScreen }) => {
   await publishWarning(staff, [BERRE.id]);
-  await publishEvent(staff, BERRE);
+  const fr =
+    'Fuite de gaz sur le site pétrochimique, avec un nuage irritant qui se dirige vers le centre-ville et les écoles (démo)';
+  await publishEvent(staff, BERRE, { title: { fr, en: 'Gas leak (demo)' } });
   const phone = await openPhone({ municipalityId: BERRE.id, notificationPermission: 'blocked' });
   await phone.page.getByRole('tab', { name: 'Contacts' }).click();
   await phone.page.getByTestId('notification-banner').waitFor();

@@ -198,5 +198,5 @@ it.each([
 it('asks for a municipality when none is known', async () => {
   await openMap({}, { municipalityId: null });
 
-  expect(screen.getByRole('heading', { name: 'No municipality chosen' })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Where are you?' })).toBeOnTheScreen();
 });

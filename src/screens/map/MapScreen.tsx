@@ -1,13 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { EmptyState, Screen } from '../../components/common';
+import { Screen } from '../../components/common';
 import { MunicipalityMap } from '../../components/map/MunicipalityMap';
+import { ChooseMunicipalityPrompt } from '../../components/municipalities/ChooseMunicipalityPrompt';
 import { useBoundary, useCurrentMunicipality } from '../../hooks/useMunicipality';
-import { useRootNavigation } from '../../navigation/routes';
 
 export function MapScreen(): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useRootNavigation();
   const { municipality, municipalityId } = useCurrentMunicipality();
   const boundary = useBoundary(municipalityId);
 
@@ -16,15 +13,7 @@ export function MapScreen(): ReactElement {
   }
   return (
     <Screen>
-      <EmptyState
-        icon="map-search-outline"
-        title={t('map.noMunicipality.title')}
-        message={t('map.noMunicipality.message')}
-        action={{
-          label: t('map.noMunicipality.action'),
-          onPress: () => navigation.navigate('MunicipalityPicker'),
-        }}
-      />
+      <ChooseMunicipalityPrompt />
     </Screen>
   );
 }

@@ -3,11 +3,6 @@ import type { map as fr } from '../fr/map';
 export const map: typeof fr = {
   label: 'Map: {{municipality}}',
   changeMunicipality: '{{municipality}}, change municipality',
-  noMunicipality: {
-    title: 'No municipality chosen',
-    message: 'Choose a municipality to see its map.',
-    action: 'Choose a municipality',
-  },
   status: { live: 'Live', updating: 'Updating', stale: 'Out of date' },
   centerOnPosition: 'Centre on my position',
   fitMunicipality: 'Show the whole municipality',

@@ -1,11 +1,6 @@
 export const map = {
   label: 'Carte : {{municipality}}',
   changeMunicipality: '{{municipality}}, changer de commune',
-  noMunicipality: {
-    title: 'Aucune commune choisie',
-    message: 'Choisissez une commune pour voir sa carte.',
-    action: 'Choisir une commune',
-  },
   status: { live: 'En direct', updating: 'Actualisation', stale: 'Non actualisé' },
   centerOnPosition: 'Centrer sur ma position',
   fitMunicipality: 'Voir toute la commune',
