@@ -10,7 +10,7 @@ import { localizeText } from '../../i18n/formatText';
 import { useRootNavigation } from '../../navigation/routes';
 import type { MapPadding, MapViewHandle } from '../../platform/map';
 import { getGeometryBounds } from '../../services/rules/geometry';
-import { size, spacing } from '../../theme';
+import { size, spacing, useTheme } from '../../theme';
 import { mapSize, sheetHeightRatio } from '../../theme/map';
 import { BottomSheet } from '../common';
 import { ExpandableSheet } from './ExpandableSheet';
@@ -23,25 +23,22 @@ import { MapStatusCard } from './MapStatusCard';
 import { createZones } from './markers';
 import { ThemedMap } from './ThemedMap';
 
-/** The overlays grow with the text, which stops at 200%. */
-const MAX_OVERLAY_SCALE = 2;
-
 /** The space under the header, the controls, and the collapsed list or the status card. */
 function useMapPadding(hasList: boolean): MapPadding {
   const { top } = useSafeAreaInsets();
-  const { height, fontScale } = useWindowDimensions();
-  const overlayScale = Math.min(fontScale, MAX_OVERLAY_SCALE);
+  const { height } = useWindowDimensions();
+  const { fontScale } = useTheme();
   return useMemo(() => {
     const panelHeight = hasList
       ? height * sheetHeightRatio.collapsed
-      : mapSize.statusCardHeight * overlayScale;
+      : mapSize.statusCardHeight * fontScale;
     return {
-      top: top + size.header * overlayScale,
+      top: top + size.header * fontScale,
       right: spacing.xs,
       bottom: panelHeight + spacing.lg + size.control,
       left: spacing.xs,
     };
-  }, [top, height, overlayScale, hasList]);
+  }, [top, height, fontScale, hasList]);
 }
 
 interface MunicipalityMapProps {
