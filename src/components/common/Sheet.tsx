@@ -1,10 +1,10 @@
-import { type ReactElement, type ReactNode, useEffect, useMemo, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Animated,
   Easing,
+  type GestureResponderEvent,
   KeyboardAvoidingView,
-  PanResponder,
   Pressable,
   StyleSheet,
   useWindowDimensions,
@@ -49,24 +49,24 @@ export function Sheet({
   const isMotionReduced = useReducedMotion();
   const duration = isMotionReduced ? 0 : durationMs.medium;
   const [translateY] = useState(() => new Animated.Value(isMotionReduced ? 0 : height));
+  const dragStartYRef = useRef(0);
 
   useEffect(() => slideIntoPosition(translateY, duration), [translateY, duration]);
 
-  const { panHandlers } = useMemo(
-    () =>
-      PanResponder.create({
-        onStartShouldSetPanResponder: () => true,
-        onPanResponderMove: (_event, { dy }) => translateY.setValue(Math.max(dy, 0)),
-        onPanResponderRelease: (_event, { dy }) => {
-          if (dy > DISMISS_DRAG_DISTANCE) {
-            onClose();
-          }
-          slideIntoPosition(translateY, duration);
-        },
-        onPanResponderTerminate: () => slideIntoPosition(translateY, duration),
-      }),
-    [translateY, duration, onClose],
-  );
+  function startDrag({ nativeEvent }: GestureResponderEvent): void {
+    dragStartYRef.current = nativeEvent.pageY;
+  }
+
+  function getDragDistance({ nativeEvent }: GestureResponderEvent): number {
+    return Math.max(nativeEvent.pageY - dragStartYRef.current, 0);
+  }
+
+  function endDrag(event: GestureResponderEvent): void {
+    if (getDragDistance(event) > DISMISS_DRAG_DISTANCE) {
+      onClose();
+    }
+    slideIntoPosition(translateY, duration);
+  }
 
   return (
     <KeyboardAvoidingView
@@ -84,7 +84,14 @@ export function Sheet({
         onAccessibilityEscape={onClose}
         style={[styles.panel, isFullHeight && styles.fullHeight, { transform: [{ translateY }] }]}
       >
-        <View {...panHandlers}>
+        <View
+          onStartShouldSetResponder={() => true}
+          onResponderTerminationRequest={() => false}
+          onResponderGrant={startDrag}
+          onResponderMove={event => translateY.setValue(getDragDistance(event))}
+          onResponderRelease={endDrag}
+          onResponderTerminate={() => slideIntoPosition(translateY, duration)}
+        >
           <SheetHandle />
           <View style={styles.header}>
             <AppText role="heading" variant="title" style={styles.title}>
