@@ -3,11 +3,8 @@ use std::path::Path;
 use entity::accounts::Role;
 use serde_json::{Value, json};
 
-use super::{
-    CONTENT_DIRECTORY, build_article_request, get_shared_content, list_risk_article_ids,
-    spawn_with_content,
-};
-use crate::support::{CliOutput, MUNICIPALITY_A, MUNICIPALITY_B, TestApp};
+use super::{build_article_request, get_shared_content, list_risk_article_ids, spawn_with_content};
+use crate::support::{CONTENT_DIRECTORY, CliOutput, MUNICIPALITY_A, MUNICIPALITY_B, TestApp};
 
 /// Imports a copy of `content/` in which `file_name` has `value` at the JSON pointer `pointer`.
 async fn import_modified_content(

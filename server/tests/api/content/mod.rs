@@ -11,14 +11,10 @@ use serde_json::{Value, json};
 
 use crate::support::{MUNICIPALITY_A, TestApp, TestClient, list_field};
 
-const CONTENT_DIRECTORY: &str = concat!(env!("CARGO_MANIFEST_DIR"), "/../content");
-
 /// Returns an app with the starter content, and an editor of municipality A.
 pub async fn spawn_with_content() -> (TestApp, TestClient) {
     let (app, editor) = spawn_with_editor().await;
-    app.run_cli(&["import-content", CONTENT_DIRECTORY], "")
-        .await
-        .assert_success();
+    app.import_starter_content().await;
     (app, editor)
 }
 

@@ -3,8 +3,8 @@ use serde_json::json;
 
 use super::import_risks::import_gaspar_rows;
 use super::{
-    CONTENT_DIRECTORY, build_article_request, format_item_path, format_list_path, get_content,
-    list_audit_summaries, list_risk_article_ids, reverse_list, spawn_with_content,
+    build_article_request, format_item_path, format_list_path, get_content, list_audit_summaries,
+    list_risk_article_ids, reverse_list, spawn_with_content,
 };
 use crate::support::{
     MUNICIPALITY_A, MUNICIPALITY_B, TestApp, TestClient, TestResponse, list_field,
@@ -66,9 +66,7 @@ async fn no_import_restores_a_removed_risk() {
     let (app, editor) = spawn_with_content().await;
     remove_flood_risk(&app, &editor).await;
 
-    app.run_cli(&["import-content", CONTENT_DIRECTORY], "")
-        .await
-        .assert_success();
+    app.import_starter_content().await;
     import_gaspar_rows(&app, "13001,11").await.assert_success();
 
     let article_ids = list_risk_article_ids(&app, MUNICIPALITY_A).await;
