@@ -1,8 +1,17 @@
 import { BERRE, SALON } from '../../dev/demo/municipalities';
 import { publishWarning, setReporting } from '../../dev/demo/staffActions';
 import { expect } from '../support/fixtures';
+import type { ReportScreens } from '../support/ReportScreens';
 import { fetchReports } from '../support/staffReports';
 import { test } from './reportFixtures';
+
+async function submitOfflinePhotoReport(resident: ReportScreens) {
+  await resident.fillReport('Flooded road');
+  await resident.phone.setOnline(false);
+  await resident.addPhoto();
+  await resident.pressButton('Submit');
+  await resident.expectText('Queued — not sent yet');
+}
 
 test.beforeEach(({ staff }) => setReporting(staff, BERRE.id, true));
 
@@ -16,15 +25,24 @@ test('the Map has no Report button while reporting is off', async ({ staff, open
   await expect(resident.getControl('button', 'Report')).toBeHidden();
 });
 
+test('a report needs only a theme when the position is known', async ({ staff, openResident }) => {
+  const resident = await openResident();
+  await resident.openReportForm();
+  await resident.chooseTheme();
+
+  await resident.pressButton('Continue', 'Submit');
+
+  await resident.expectText('Sent — awaiting validation');
+  expect(await fetchReports(staff)).toMatchObject([{ ...BERRE.position, note: null }]);
+});
+
 test('a photo report made offline is Queued, then Pending on reconnection', async ({
   staff,
   openResident,
 }) => {
   const resident = await openResident();
-  await resident.fillReport('Flooded road');
-  await resident.phone.setOnline(false);
-  await resident.addPhoto();
-  await resident.pressButton('Submit', 'See my reports');
+  await submitOfflinePhotoReport(resident);
+  await resident.pressButton('See my reports');
   await resident.expectText('Queued');
 
   await resident.phone.setOnline(true);
@@ -40,11 +58,7 @@ test('a queued report survives a kill with its photo, and is stored once', async
   openResident,
 }) => {
   const resident = await openResident();
-  await resident.fillReport('Flooded road');
-  await resident.phone.setOnline(false);
-  await resident.addPhoto();
-  await resident.pressButton('Submit');
-  await resident.expectText('Queued — not sent yet');
+  await submitOfflinePhotoReport(resident);
 
   await resident.phone.restartApp();
   await resident.pressButton('Settings', /^My reports/);

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import type { Role } from '../../api/schema';
 import { AgentScopeContext } from '../../components/agent/AgentScope';
 import { SignOutButton } from '../../components/agent/SignOutButton';
-import { EmptyState, Header, Screen, SkeletonList } from '../../components/common';
+import { Header, Screen, SkeletonList } from '../../components/common';
+import { ChooseMunicipalityPrompt } from '../../components/municipalities/ChooseMunicipalityPrompt';
 import { useMunicipality } from '../../hooks/useMunicipality';
 import { useAppSelector } from '../../hooks/useStore';
 import { AgentStack } from '../../navigation/agentRoutes';
-import type { RootScreenProps } from '../../navigation/routes';
 import { useStackOptions } from '../../navigation/screenOptions';
 import { selectCurrentMunicipalityId } from '../../store/selectors';
 import { AgentHomeScreen } from './AgentHomeScreen';
@@ -51,7 +51,7 @@ function AgentNavigator({ role, initialMunicipalityId }: AgentNavigatorProps): R
 }
 
 /** The staff screens while a session lasts, and the sign-in form otherwise. */
-export function AgentScreen({ navigation }: RootScreenProps<'Agent'>): ReactElement {
+export function AgentScreen(): ReactElement {
   const { t } = useTranslation();
   const sessionStatus = useAppSelector(state => state.agent.sessionStatus);
   const account = useAppSelector(state => state.agent.account);
@@ -71,15 +71,7 @@ export function AgentScreen({ navigation }: RootScreenProps<'Agent'>): ReactElem
   if (municipalityId === null) {
     return (
       <Screen header={<Header title={t('agent.title')} actions={<SignOutButton />} />}>
-        <EmptyState
-          icon="map-marker-question"
-          title={t('agent.noMunicipality.title')}
-          message={t('agent.noMunicipality.message')}
-          action={{
-            label: t('agent.noMunicipality.choose'),
-            onPress: () => navigation.navigate('MunicipalityPicker'),
-          }}
-        />
+        <ChooseMunicipalityPrompt />
       </Screen>
     );
   }

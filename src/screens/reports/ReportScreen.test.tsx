@@ -1,12 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { BERRE, SALON } from '../../../dev/demo/municipalities';
+import { BERRE, OUTSIDE_POSITION, SALON } from '../../../dev/demo/municipalities';
 import { dragPin, enterText, pressMap } from '../../../dev/testing/formActions';
 import { applyChange, renderApp, restartApp } from '../../../dev/testing/renderApp';
 import { createReportingServer } from '../../../dev/testing/reportPhone';
 import {
   getButton,
   getHeading,
-  OUTSIDE_POSITION,
   pressButton,
   pressControl,
 } from '../../../dev/testing/screenActions';

@@ -19,11 +19,6 @@ export const agent: typeof fr = {
     message: 'The session of {{identifier}} will end on this phone.',
     draftsLost: 'Your unpublished drafts will be deleted.',
   },
-  noMunicipality: {
-    title: 'No municipality chosen',
-    message: 'An administrator works on the municipality shown on Home.',
-    choose: 'Choose a municipality',
-  },
   crisis: {
     exercise: 'Exercise in progress',
     unknown: 'Crisis level unknown',

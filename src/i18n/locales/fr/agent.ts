@@ -18,11 +18,6 @@ export const agent = {
     message: 'La session de {{identifier}} sera fermée sur ce téléphone.',
     draftsLost: 'Vos brouillons non publiés seront supprimés.',
   },
-  noMunicipality: {
-    title: 'Aucune commune choisie',
-    message: 'Un administrateur travaille sur la commune affichée à l’accueil.',
-    choose: 'Choisir une commune',
-  },
   crisis: {
     exercise: 'Exercice en cours',
     unknown: 'Niveau de crise inconnu',
