@@ -1,3 +1,6 @@
+const { version: runtimeVersion } = require('@babel/runtime/package.json');
+
 module.exports = {
-  presets: ['module:@react-native/babel-preset'],
+  // Without the version, Babel copies its newer helpers into every module that needs them.
+  presets: [['module:@react-native/babel-preset', { enableBabelRuntime: runtimeVersion }]],
 };
