@@ -24,6 +24,7 @@ export interface FakePlatform extends Platform {
   notifications: FakeNotificationCenter;
   storage: FakeKeyValueStorage;
   keychain: FakeKeyValueStorage;
+  files: FakeFileCache;
   links: FakeLinkHandler;
 }
 

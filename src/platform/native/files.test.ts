@@ -37,7 +37,8 @@ jest.mock('react-native-blob-util', () => ({
 const FIRST_URL = 'https://api.example/files/1';
 const SECOND_URL = 'https://api.example/files/2';
 
-const files = createFileCache(new FileDirectory('downloads'));
+const directory = new FileDirectory('downloads');
+const files = createFileCache(directory);
 
 async function startDownload(url) {
   const result = files.download(url).catch(error => error);
@@ -76,7 +77,7 @@ test('downloads a URL once for concurrent and later callers', async () => {
 test('does not expose an incomplete download', async () => {
   const { result, cancel } = await startDownload(FIRST_URL);
 
-  expect(await files.getCachedUri(FIRST_URL)).toBeNull();
+  expect(await directory.listFileNames()).toEqual([]);
   cancel();
   await result;
 });
@@ -113,8 +114,7 @@ test('deletes every file but the retained ones', async () => {
 
   await files.deleteAllExcept([FIRST_URL]);
 
-  expect(await files.getCachedUri(FIRST_URL)).toBe(retainedUri);
-  expect(await files.getCachedUri(SECOND_URL)).toBeNull();
+  expect(await directory.listFileNames()).toEqual([retainedUri.split('/').at(-1)]);
 });
 
 test('gives a private image its Authorization header', async () => {

@@ -16,8 +16,6 @@ export function createFileCache(directory: FileDirectory): FileCache {
   }
 
   return {
-    getCachedUri: url => directory.getUri(getFileName(url)),
-
     download(url) {
       const download =
         runningDownloads.get(url) ??
