@@ -1,3 +1,6 @@
+/* A phone in landscape, or with its keyboard open. */
+@custom-variant short (@media (height < 30rem));
+
 /* Each colour is light-dark(light value, dark value); `color-scheme` on :root selects one. */
 @theme static {
   --font-sans: Inter, system-ui, sans-serif;

@@ -45,7 +45,7 @@ export function Dialog({
             onCloseAutoFocus={restoreFocus}
             onInteractOutside={event => event.preventDefault()}
             className={mergeClasses(
-              'relative flex max-h-full w-full flex-col rounded-t-dialog bg-surface shadow-dialog outline-none sm:rounded-dialog',
+              'relative flex max-h-full w-full flex-col rounded-t-dialog bg-surface shadow-dialog outline-none sm:rounded-dialog short:block short:overflow-y-auto',
               WIDTH_CLASSES[width],
             )}
           >

@@ -2,7 +2,7 @@ import type { ArticleTranslation, StaffArticle, ThemeKey } from '../../../../src
 
 export const PHASES = ['before', 'during', 'after'] as const;
 
-export interface TranslationValues extends Omit<ArticleTranslation, 'reflexSheet'> {
+interface TranslationValues extends Omit<ArticleTranslation, 'reflexSheet'> {
   /** One action per line. */
   reflexSheet: Record<(typeof PHASES)[number], string>;
 }

@@ -17,9 +17,8 @@ export function SessionLayout({ title, description, children }: SessionLayoutPro
   return (
     <div className="grid min-h-dvh grid-cols-1 bg-surface lg:grid-cols-2">
       <div className="flex flex-col p-4 sm:p-8">
-        <header className="flex flex-wrap items-center justify-between gap-2">
+        <header>
           <Brand />
-          <LanguageControl />
         </header>
         <main className="m-auto flex w-full max-w-sm flex-col gap-4 py-10">
           <div className="mb-2 space-y-2">
@@ -28,6 +27,9 @@ export function SessionLayout({ title, description, children }: SessionLayoutPro
           </div>
           {children}
         </main>
+        <footer className="self-center">
+          <LanguageControl />
+        </footer>
       </div>
       <aside className="m-4 flex flex-col items-center justify-center gap-10 rounded-dialog bg-info-solid p-10 text-center text-white max-lg:hidden">
         <div className="rounded-full bg-white/5 p-10">

@@ -16,6 +16,8 @@ import {
 import { getBaseItem, type ItemDialogProps } from '../../hooks/useItemEditor';
 import { useMunicipality } from '../../hooks/useMunicipality';
 
+const MAX_ADDRESS_LENGTH = 300;
+
 type ShelterValues = Pick<Shelter, 'name' | 'address' | 'isWheelchairAccessible'> & PositionValues;
 
 function toShelterValues(shelter?: Shelter): ShelterValues {
@@ -63,7 +65,12 @@ export function ShelterDialog({ edited, onClose }: ItemDialogProps<Shelter>): Re
           isRequired
           maxLength={LIMITS.titleLength}
         />
-        <TextField name="address" label={t('shelters.address')} isRequired />
+        <TextField
+          name="address"
+          label={t('shelters.address')}
+          isRequired
+          maxLength={MAX_ADDRESS_LENGTH}
+        />
       </div>
       <CheckboxField name="isWheelchairAccessible" label={t('shelters.wheelchairAccess')} />
       <PositionField />

@@ -48,7 +48,7 @@ export function StatisticCards(): ReactElement {
   const { t } = useTranslation();
   const { openEvents, freshness } = useSituation();
   const query = useStatisticsQuery(useMunicipality().id);
-  const statistics = query.isSuccess ? query.data : undefined;
+  const statistics = query.isSuccess && freshness !== 'stale' ? query.data : undefined;
   const eventCount = freshness === 'stale' ? undefined : openEvents.length;
   const reportCount = statistics?.pendingReportCount;
 

@@ -10,14 +10,15 @@ import {
 } from '../../components/alerts/symbols';
 import { BoundaryMap } from '../../components/map/BoundaryMap';
 import { BoundaryLabel, Pin } from '../../components/map/Markers';
+import { TONE_CLASSES } from '../../components/ui/tones';
 import { getInteriorPoint } from '../../lib/interiorPoint';
 import { mergeClasses } from '../../lib/mergeClasses';
 
-const LEVEL_CLASSES: Record<WarningLevel, { fill: string; text: string }> = {
-  green: { fill: 'fill-success-soft', text: 'text-success' },
-  yellow: { fill: 'fill-level-yellow stroke-ink/30', text: 'text-ink' },
-  orange: { fill: 'fill-level-orange stroke-ink/30', text: 'text-ink' },
-  red: { fill: 'fill-level-red stroke-white/50', text: 'text-white' },
+const SHAPE_CLASSES: Record<WarningLevel, string> = {
+  green: 'fill-success-soft',
+  yellow: 'fill-level-yellow stroke-ink/30',
+  orange: 'fill-level-orange stroke-ink/30',
+  red: 'fill-level-red stroke-white/50',
 };
 
 function MunicipalityShape({
@@ -31,7 +32,7 @@ function MunicipalityShape({
   const navigate = useNavigate();
   const state = getCrisisState(municipality);
   const level = municipality.highestWarningLevel;
-  const classes = level ? LEVEL_CLASSES[level] : undefined;
+  const shapeClasses = level ? SHAPE_CLASSES[level] : 'fill-surface';
   const openMunicipality = (): void => void navigate(`/${municipality.id}`);
 
   return (
@@ -41,16 +42,16 @@ function MunicipalityShape({
         key={level}
         data={boundary.geometry}
         style={{
-          className: mergeClasses(
-            'map-boundary hover:brightness-95',
-            classes?.fill ?? 'fill-surface',
-          ),
+          className: mergeClasses('map-boundary hover:brightness-95', shapeClasses),
         }}
         eventHandlers={{ click: openMunicipality }}
       />
       <BoundaryLabel
         boundary={boundary}
-        className={mergeClasses('max-w-20 max-sm:hidden', classes?.text)}
+        className={mergeClasses(
+          'max-w-22 rounded-md px-1 py-0.5 max-sm:hidden',
+          level && TONE_CLASSES[level],
+        )}
       />
       {state !== 'none' && (
         <Pin

@@ -47,20 +47,20 @@ function MunicipalityRow({ municipality }: { municipality: Municipality }): Reac
     <li className="p-1">
       <Link
         to={`/${municipality.id}`}
-        className="flex min-h-control items-center gap-2 rounded-control py-2 pr-1 pl-3 hover:bg-muted active:bg-neutral-soft"
+        className="flex min-h-control flex-wrap items-center gap-x-2 gap-y-1 rounded-control py-2 pr-1 pl-3 hover:bg-muted active:bg-neutral-soft"
       >
-        <span className="flex min-w-0 flex-1 flex-col gap-1 font-semibold">
-          {localize(municipality.name)}
-          {state !== 'none' && (
-            <Badge {...CRISIS_SYMBOLS[state]}>{getCrisisStateLabel(t, state)}</Badge>
-          )}
-        </span>
+        <span className="min-w-0 flex-1 font-semibold">{localize(municipality.name)}</span>
         {level ? (
           <Badge {...getLevelSymbol(level)}>{t(`vocabulary.warningLevel.${level}`)}</Badge>
         ) : (
           <span className="text-xs text-secondary">{t('warnings.noData')}</span>
         )}
         <Icon path={mdiChevronRight} className="text-secondary" />
+        {state !== 'none' && (
+          <div className="w-full">
+            <Badge {...CRISIS_SYMBOLS[state]}>{getCrisisStateLabel(t, state)}</Badge>
+          </div>
+        )}
       </Link>
     </li>
   );
