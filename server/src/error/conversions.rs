@@ -7,9 +7,17 @@ use tokio::task::JoinError;
 
 use super::{AppError, ErrorCode};
 
-/// SQLSTATE prefixes that a retry can resolve: connection exception, read-only standby,
-/// transaction rollback, insufficient resources, operator intervention and system error.
-const TRANSIENT_SQLSTATE_PREFIXES: [&str; 6] = ["08", "25006", "40", "53", "57", "58"];
+/// SQLSTATE prefixes that a retry can resolve.
+const TRANSIENT_SQLSTATE_PREFIXES: [&str; 8] = [
+    "08",    // connection exception
+    "25006", // read-only standby
+    "25P03", // idle_in_transaction_session_timeout
+    "40",    // transaction rollback
+    "53",    // insufficient resources
+    "55P03", // lock_timeout
+    "57",    // operator intervention
+    "58",    // system error
+];
 
 fn is_transient(error: &sqlx::Error) -> bool {
     match error {
