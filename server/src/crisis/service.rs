@@ -52,9 +52,15 @@ pub async fn set_crisis_level(
     let is_changed =
         (request.level, is_exercise) != (municipality.crisis_level, municipality.is_exercise);
     if is_changed {
-        municipality =
-            save_level(transaction, staff, municipality, request.level, is_exercise).await?;
-        enqueue_crisis_level_mail(transaction, settings, &municipality).await?;
+        municipality = save_level(
+            transaction,
+            settings,
+            staff,
+            municipality,
+            request.level,
+            is_exercise,
+        )
+        .await?;
     }
 
     let mut notifications =
@@ -120,6 +126,7 @@ async fn validate_event_ids(
 
 async fn save_level(
     transaction: &impl ConnectionTrait,
+    settings: &Settings,
     staff: &Staff,
     previous: municipality::Model,
     level: CrisisLevel,
@@ -129,13 +136,14 @@ async fn save_level(
     if is_exercise_end {
         close_exercise_shelters(transaction, &previous.id).await?;
     }
+    let is_exercise_change = is_exercise || (is_exercise_end && level == CrisisLevel::None);
     let label = LocalizedText::from_fn(|lang| get_label(lang, Section::CrisisLevel, level));
     let record = AuditRecord {
         actor: Some(staff),
         municipality_id: Some(&previous.id),
         action: AuditAction::CrisisLevelChanged,
         summary: format_summary("Niveau de crise", "Crisis level", &label),
-        is_exercise: is_exercise || (is_exercise_end && level == CrisisLevel::None),
+        is_exercise: is_exercise_change,
     };
     record_action(transaction, record).await?;
     record_change(transaction, &[&previous.id]).await?;
@@ -144,7 +152,9 @@ async fn save_level(
     row.crisis_level = Set(level);
     row.is_exercise = Set(is_exercise);
     row.crisis_changed_at = Set(Some(get_current_time()));
-    Ok(row.update(transaction).await?)
+    let municipality = row.update(transaction).await?;
+    enqueue_crisis_level_mail(transaction, settings, &municipality, is_exercise_change).await?;
+    Ok(municipality)
 }
 
 /// Closes the events in `event_ids`, and those of an exercise that has ended.

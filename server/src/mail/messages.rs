@@ -15,18 +15,19 @@ use crate::settings::Settings;
 const TIME_FORMAT: &str = "%d/%m/%Y %H:%M";
 
 /// Tells the staff of `municipality`, the row after the change, about its new crisis level.
-/// Does nothing when `SMTP_URL` is unset.
+/// `is_exercise` is also true for the end of an exercise. Does nothing when `SMTP_URL` is unset.
 pub async fn enqueue_crisis_level_mail(
     db: &impl ConnectionTrait,
     settings: &Settings,
     municipality: &municipality::Model,
+    is_exercise: bool,
 ) -> AppResult<()> {
     if settings.smtp_url.is_none() {
         return Ok(());
     }
     let level = LocalizedText::from_fn(|lang| {
         let label = get_label(lang, Section::CrisisLevel, municipality.crisis_level);
-        if municipality.is_exercise {
+        if is_exercise {
             format!("{} – {label}", get_exercise_label(lang).to_uppercase())
         } else {
             label

@@ -90,3 +90,26 @@ async fn exercise_is_labelled() {
     let mails = fixture.deliver_mails().await;
     assert!(mails[0].body.starts_with("EXERCICE"), "{mails:?}");
 }
+
+/// Starts an exercise, then returns the mail about the change to the real `level`.
+async fn end_exercise(level: &str) -> ReceivedMail {
+    let fixture = MailFixture::spawn_with_agent().await;
+    set_crisis(&fixture, json!({ "level": "active", "isExercise": true })).await;
+    fixture.deliver_mails().await;
+    set_crisis(&fixture, json!({ "level": level })).await;
+    fixture.deliver_mails().await.remove(0)
+}
+
+#[tokio::test]
+async fn end_of_an_exercise_is_labelled() {
+    let mail = end_exercise("none").await;
+
+    assert!(mail.body.starts_with("EXERCICE"), "{mail:?}");
+}
+
+#[tokio::test]
+async fn real_crisis_that_ends_an_exercise_is_not_labelled() {
+    let mail = end_exercise("active").await;
+
+    assert!(!mail.body.contains("EXERCICE"), "{mail:?}");
+}
