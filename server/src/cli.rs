@@ -3,7 +3,9 @@ use clap::{Args, Parser};
 use crate::error::AppResult;
 use crate::settings::Settings;
 use crate::state::AppState;
-use crate::{accounts, content, database, http, server, telemetry, territory, warning_import};
+use crate::{
+    accounts, content, database, http, jobs, server, telemetry, territory, warning_import,
+};
 
 #[derive(Parser)]
 #[command(name = "vigie-server", version, about)]
@@ -22,6 +24,8 @@ pub enum Command {
     ImportWarnings(WithSettings<warning_import::ImportWarningsArgs>),
     /// Create a staff account, with the password read from standard input
     CreateAccount(WithSettings<accounts::CreateAccountArgs>),
+    /// Run one scheduled job now, such as a retention job
+    RunJob(WithSettings<jobs::RunJobArgs>),
     /// Print the OpenAPI document
     PrintOpenapi,
 }
@@ -45,6 +49,10 @@ impl Command {
             Self::ImportRisks(command) => command.run(content::run_import_risks).await,
             Self::ImportWarnings(command) => command.run(warning_import::run_import_warnings).await,
             Self::CreateAccount(command) => command.run(accounts::run_create_account).await,
+            Self::RunJob(command) => {
+                let state = AppState::connect(command.settings).await?;
+                jobs::run_job(&state, &command.args.name).await
+            }
             Self::PrintOpenapi => {
                 println!("{}", http::router::build_openapi().to_pretty_json()?);
                 Ok(())

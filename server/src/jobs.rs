@@ -3,7 +3,9 @@
 use std::sync::Arc;
 use std::time::Duration;
 
+use chrono::Utc;
 use futures_util::future::BoxFuture;
+use metrics::Counter;
 use tokio::sync::Mutex;
 use tokio_cron_scheduler::{JobScheduler, JobSchedulerError};
 
@@ -15,10 +17,18 @@ use crate::{accounts, delivery, devices, files, mail, reports, statistics};
 const RUN_TIMEOUT: Duration = Duration::from_mins(5);
 
 pub struct Job {
-    pub name: &'static str,
+    name: &'static str,
     schedule: &'static str,
     handler: Box<dyn Fn(AppState) -> BoxFuture<'static, AppResult<()>> + Send + Sync>,
     run_lock: Mutex<()>,
+    /// Registered at 0, because Prometheus sees no increase in the first sample of a series.
+    failure_counter: Counter,
+}
+
+#[derive(clap::Args)]
+pub struct RunJobArgs {
+    /// Name of the job, such as delete_expired_reports
+    pub name: String,
 }
 
 impl Job {
@@ -32,10 +42,12 @@ impl Job {
             schedule,
             handler: Box::new(move |state| Box::pin(handler(state))),
             run_lock: Mutex::new(()),
+            // Prometheus reserves the label `job` for the scrape target.
+            failure_counter: metrics::counter!("vigie_job_failures_total", "name" => name),
         }
     }
 
-    pub async fn run(&self, state: AppState) -> AppResult<()> {
+    async fn run(&self, state: AppState) -> AppResult<()> {
         tokio::time::timeout(RUN_TIMEOUT, (self.handler)(state))
             .await
             .map_err(AppError::unavailable)?
@@ -46,14 +58,20 @@ impl Job {
         let Ok(_guard) = self.run_lock.try_lock() else {
             return;
         };
-        if let Err(error) = self.run(state).await {
-            metrics::counter!("vigie_job_failures_total", "job" => self.name).increment(1);
-            tracing::error!(job = self.name, %error, "job failed");
+        match self.run(state).await {
+            Ok(()) => {
+                metrics::gauge!("vigie_job_last_success_timestamp_seconds", "name" => self.name)
+                    .set(Utc::now().timestamp() as f64);
+            }
+            Err(error) => {
+                self.failure_counter.increment(1);
+                tracing::error!(job = self.name, %error, "job failed");
+            }
         }
     }
 }
 
-pub fn list_jobs() -> impl Iterator<Item = Job> {
+fn list_jobs() -> impl Iterator<Item = Job> {
     [
         accounts::jobs(),
         delivery::jobs(),
@@ -65,6 +83,16 @@ pub fn list_jobs() -> impl Iterator<Item = Job> {
     ]
     .into_iter()
     .flatten()
+}
+
+/// Runs the job called `name` once, outside its schedule.
+pub async fn run_job(state: &AppState, name: &str) -> AppResult<()> {
+    let Some(job) = list_jobs().find(|job| job.name == name) else {
+        let names: Vec<_> = list_jobs().map(|job| job.name).collect();
+        let detail = format!("must be one of {}", names.join(", "));
+        return Err(AppError::validation("NAME", detail));
+    };
+    job.run(state.clone()).await
 }
 
 pub async fn start_scheduler(state: &AppState) -> Result<JobScheduler, JobSchedulerError> {

@@ -57,6 +57,7 @@ pub async fn accept_connections(mut listener: TcpListener, router: Router, state
     let regular = ConnectionHandler::new(router, max_connections, timeout);
     let overflow = ConnectionHandler::for_overflow();
     let graceful = GracefulShutdown::new();
+    let rejection_counter = metrics::counter!("vigie_connections_rejected_total");
 
     while let Some((stream, peer)) = state
         .shutdown
@@ -67,7 +68,7 @@ pub async fn accept_connections(mut listener: TcpListener, router: Router, state
             regular.spawn_connection(stream, peer, permit, &graceful);
             continue;
         }
-        metrics::counter!("vigie_connections_rejected_total").increment(1);
+        rejection_counter.increment(1);
         if let Some(permit) = overflow.try_acquire_permit() {
             overflow.spawn_connection(stream, peer, permit, &graceful);
         }

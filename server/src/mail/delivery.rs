@@ -45,12 +45,13 @@ pub async fn send_mails(state: AppState) -> AppResult<()> {
         return Ok(());
     };
     let db = &state.db;
+    let failure_counter = metrics::counter!("vigie_mail_failures_total");
     discard_expired_mails(db).await?;
     while !state.shutdown.is_cancelled()
         && let Some(mail) = lease_next_mail(db).await?
     {
         if let Err(error) = mailer.send(&mail).await {
-            metrics::counter!("vigie_mail_failures_total").increment(1);
+            failure_counter.increment(1);
             tracing::warn!(mail_id = %mail.id, attempt_count = mail.attempt_count, %error, "cannot send a mail");
             db.execute_raw(build_statement(RESCHEDULE_SQL, [mail.id.into()]))
                 .await?;

@@ -1,5 +1,5 @@
 use serde_json::json;
-use vigie_server::jobs::list_jobs;
+use vigie_server::jobs::run_job;
 
 use super::database_proxy::{DatabaseProxy, ProxyMode};
 use crate::support::*;
@@ -7,8 +7,7 @@ use crate::support::*;
 /// Cuts `replica` off from PostgreSQL, and lets it fail one confirmation.
 async fn start_outage(replica: &TestApp, proxy: &DatabaseProxy) {
     proxy.set_mode(ProxyMode::Disconnect);
-    let job = list_jobs().find(|job| job.name == "confirm_snapshots");
-    assert!(job.unwrap().run(replica.state.clone()).await.is_err());
+    assert!(run_job(&replica.state, "confirm_snapshots").await.is_err());
 }
 
 #[tokio::test]

@@ -7,7 +7,7 @@ use sea_orm::{ConnectionTrait, Database, DatabaseConnection};
 use tokio::runtime::Runtime;
 use uuid::Uuid;
 use vigie_server::accounts::{NewAccount, create_account, create_session};
-use vigie_server::jobs::list_jobs;
+use vigie_server::jobs::run_job;
 use vigie_server::server::Server;
 use vigie_server::settings::Settings;
 use vigie_server::state::AppState;
@@ -111,10 +111,7 @@ impl TestApp {
 
     /// Runs the scheduled job called `name` once, and panics if it fails.
     pub async fn run_job(&self, name: &str) {
-        let job = list_jobs()
-            .find(|job| job.name == name)
-            .expect("unknown job name");
-        job.run(self.state.clone()).await.unwrap();
+        run_job(&self.state, name).await.unwrap();
     }
 
     /// Imports the themes and shared articles of `content/`.
