@@ -5,7 +5,7 @@ import type { FakeDevice } from './FakeDevice';
 const GREY_JPEG_BASE64 =
   '/9j/4AAQSkZJRgABAQAAAQABAAD/2wBDABsSFBcUERsXFhceHBsgKEIrKCUlKFE6PTBCYFVlZF9VXVtqeJmBanGQc1tdhbWGkJ6jq62rZ4C8ybqmx5moq6T/wAALCAAIAAgBAREA/8QAFAABAAAAAAAAAAAAAAAAAAAAAf/EABQQAQAAAAAAAAAAAAAAAAAAAAD/2gAIAQEAAD8AH//Z';
 
-function createGreyJpeg(): Promise<Blob> {
+export function createGreyJpeg(): Promise<Blob> {
   const bytes = Uint8Array.from(atob(GREY_JPEG_BASE64), character => character.charCodeAt(0));
   return Promise.resolve(new Blob([bytes], { type: 'image/jpeg' }));
 }

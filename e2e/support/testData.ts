@@ -21,7 +21,7 @@ async function sendDeviceRequest(url: string, request: RequestInit) {
 }
 
 /** Registers a device in Berre for every topic. */
-export async function registerDevice(server: TestServer) {
+export async function registerDevice(server: { url: string }) {
   const url = `${server.url}/devices/${randomUUID()}`;
   const headers = { Authorization: `Bearer ${randomBytes(32).toString('hex')}` };
   await sendDeviceRequest(url, {
@@ -38,7 +38,7 @@ export async function registerDevice(server: TestServer) {
 
 /** Submits a report from a new device. Reporting must be open in Berre. */
 export async function submitReport(
-  server: TestServer,
+  server: { url: string },
   overrides: Record<string, string | number | Blob>,
 ) {
   const { url, headers } = await registerDevice(server);

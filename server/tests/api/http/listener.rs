@@ -5,9 +5,7 @@ use tokio::io::{AsyncReadExt, AsyncWriteExt};
 use tokio::net::TcpStream;
 use tokio::time::timeout;
 
-use crate::support::{
-    MUNICIPALITY_A, ServerProcess, TEST_TIMEOUT, TestApp, TestClient, wait_until,
-};
+use crate::support::{MUNICIPALITY_A, ServerProcess, TEST_TIMEOUT, TestApp, wait_until};
 
 const INCOMPLETE_HEAD: &str = "GET /health/live HTTP/1.1\r\n";
 const HEAD_WITHOUT_BODY: &str = "POST /sessions HTTP/1.1\r\nHost: localhost\r\n\
@@ -26,18 +24,18 @@ async fn assert_closed_by_server(mut stream: TcpStream) {
 
 #[tokio::test]
 async fn stalled_client_is_disconnected() {
-    let app = TestApp::spawn_with(&[("CLIENT_TIMEOUT_SECONDS", "1")]).await;
+    let process = ServerProcess::spawn_with(&[("CLIENT_TIMEOUT_SECONDS", "1")]).await;
 
     for request in ["", INCOMPLETE_HEAD, HEAD_WITHOUT_BODY] {
-        assert_closed_by_server(open_connection(app.address, request).await).await;
+        assert_closed_by_server(open_connection(process.address, request).await).await;
     }
 }
 
 #[cfg(target_os = "linux")]
 #[tokio::test]
 async fn client_that_stops_reading_is_disconnected() {
-    let app = TestApp::spawn_with(&[("CLIENT_TIMEOUT_SECONDS", "1")]).await;
-    let mut stream = open_connection(app.address, "").await;
+    let process = ServerProcess::spawn_with(&[("CLIENT_TIMEOUT_SECONDS", "1")]).await;
+    let mut stream = open_connection(process.address, "").await;
     let request = b"GET /municipalities HTTP/1.1\r\nHost: localhost\r\n\r\n";
 
     let write_until_closed = async { while stream.write_all(request).await.is_ok() {} };
@@ -63,10 +61,10 @@ async fn rejected_upload_can_finish_and_read_its_response() {
 
 #[tokio::test]
 async fn connection_over_the_limit_gets_503_with_retry_after() {
-    let app = TestApp::spawn_with(&[("MAX_CONNECTIONS", "1")]).await;
-    let _connection = open_connection(app.address, INCOMPLETE_HEAD).await;
+    let process = ServerProcess::spawn_with(&[("MAX_CONNECTIONS", "1")]).await;
+    let _connection = open_connection(process.address, INCOMPLETE_HEAD).await;
 
-    let response = app.anonymous().get("/health/live").await;
+    let response = process.anonymous().get("/health/live").await;
 
     let response = response.assert_problem(503, "serviceUnavailable");
     assert_eq!(response.header("retry-after"), "5");
@@ -74,11 +72,11 @@ async fn connection_over_the_limit_gets_503_with_retry_after() {
 
 #[tokio::test]
 async fn closed_connection_no_longer_counts_toward_the_limit() {
-    let app = TestApp::spawn_with(&[("MAX_CONNECTIONS", "1")]).await;
+    let process = ServerProcess::spawn_with(&[("MAX_CONNECTIONS", "1")]).await;
 
-    drop(open_connection(app.address, INCOMPLETE_HEAD).await);
+    drop(open_connection(process.address, INCOMPLETE_HEAD).await);
 
-    wait_until(async || app.anonymous().get("/health/live").await.status == 204).await;
+    wait_until(async || process.anonymous().get("/health/live").await.status == 204).await;
 }
 
 #[tokio::test]
@@ -86,7 +84,7 @@ async fn sigterm_ends_open_streams_and_exits_cleanly() {
     let app = TestApp::spawn().await;
     let mut process = ServerProcess::spawn(app.database.clone(), &[]).await;
     let path = format!("/municipalities/{MUNICIPALITY_A}/events/stream");
-    let request = TestClient::new(process.address, None).request(Method::GET, &path);
+    let request = process.anonymous().request(Method::GET, &path);
     let stream = request.send().await.unwrap().error_for_status().unwrap();
 
     assert!(process.terminate().await.success());

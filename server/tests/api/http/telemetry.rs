@@ -1,19 +1,13 @@
-use std::sync::Arc;
-
 use serde_json::json;
 use uuid::Uuid;
 use vigie_server::common::token::generate_token;
 
-use crate::support::{ServerProcess, TestClient, TestDatabase};
-
-async fn spawn_process(settings: &[(&str, &str)]) -> ServerProcess {
-    ServerProcess::spawn(Arc::new(TestDatabase::create().await), settings).await
-}
+use crate::support::{ServerProcess, TestClient};
 
 #[tokio::test]
 async fn request_is_logged_with_its_id_and_route_template() {
-    let process = spawn_process(&[]).await;
-    let client = TestClient::new(process.address, None);
+    let process = ServerProcess::spawn_with(&[]).await;
+    let client = process.anonymous();
 
     let response = client.put("/staff/accounts/1", json!({})).await;
 
@@ -25,7 +19,7 @@ async fn request_is_logged_with_its_id_and_route_template() {
 
 #[tokio::test]
 async fn logs_hold_no_secret_device_id_or_client_address() {
-    let process = spawn_process(&[("RUST_LOG", "debug")]).await;
+    let process = ServerProcess::spawn_with(&[("RUST_LOG", "debug")]).await;
     let startup_length = process.read_logs().len();
     let (device_id, secret) = (Uuid::new_v4().to_string(), generate_token());
     let client = TestClient::new(process.address, Some(&secret));
@@ -46,10 +40,10 @@ async fn logs_hold_no_secret_device_id_or_client_address() {
 
 #[tokio::test]
 async fn metrics_are_served_only_on_their_own_listener() {
-    let process = spawn_process(&[("METRICS_ADDRESS", "127.0.0.1:0")]).await;
+    let process = ServerProcess::spawn_with(&[("METRICS_ADDRESS", "127.0.0.1:0")]).await;
     let entry = process.find_log_entry("serving metrics").unwrap();
     let metrics_address = entry["metrics_address"].as_str().unwrap().parse().unwrap();
-    let public_client = TestClient::new(process.address, None);
+    let public_client = process.anonymous();
     public_client.get("/metrics").await.assert_status(404);
 
     let metrics = TestClient::new(metrics_address, None).get("/metrics").await;

@@ -6,7 +6,7 @@ use rustix::process::{Pid, Signal, kill_process};
 use serde_json::Value;
 use tempfile::NamedTempFile;
 
-use super::{TestDatabase, build_command, wait_until};
+use super::{TestClient, TestDatabase, build_command, wait_until};
 
 /// The real `vigie-server serve`, with its scheduler. Dropping it sends SIGKILL.
 pub struct ServerProcess {
@@ -39,6 +39,15 @@ impl ServerProcess {
         let entry = process.find_log_entry("listening").unwrap();
         process.address = entry["address"].as_str().unwrap().parse().unwrap();
         process
+    }
+
+    /// Starts a process on a new database.
+    pub async fn spawn_with(settings: &[(&str, &str)]) -> Self {
+        Self::spawn(Arc::new(TestDatabase::create().await), settings).await
+    }
+
+    pub fn anonymous(&self) -> TestClient {
+        TestClient::new(self.address, None)
     }
 
     pub fn read_logs(&self) -> String {
