@@ -11,7 +11,7 @@ import { SvgMapView } from './SvgMapView';
 const DEVICE_STATE_KEY = 'device';
 
 export type PreviewPlatform = Platform &
-  Pick<FakePlatform, 'device' | 'backgroundTasks' | 'notifications' | 'links'>;
+  Pick<FakePlatform, 'device' | 'backgroundTasks' | 'notifications' | 'files' | 'links'>;
 
 /** The stand-ins, connected to a real server, with state that survives a reload. */
 export function createPreviewPlatform(apiUrl: string): PreviewPlatform {
