@@ -39,7 +39,12 @@ export default defineConfig(
     extends: [typescriptEslint.configs.recommended],
     rules: { curly: 'error', eqeqeq: 'error' },
   },
-  { files: ['{src,dev,admin}/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },
+  {
+    files: ['{src,dev,admin}/**/*.{ts,tsx}'],
+    extends: [reactHooks.configs.flat.recommended],
+    // This rule reports what the React Compiler would skip, and no build uses that compiler.
+    rules: { 'react-hooks/incompatible-library': 'off' },
+  },
   {
     files: ['{src,dev,bench,admin/src}/**/*.{ts,tsx}'],
     ignores: TEST_FILES,

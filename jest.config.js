@@ -14,5 +14,6 @@ function createProject(platform) {
 
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
-  testTimeout: 60_000,
+  // With an empty cache, the first test of a file also transforms every lazily loaded module.
+  testTimeout: 180_000,
 };
