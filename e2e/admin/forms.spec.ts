@@ -48,6 +48,14 @@ test.describe('a dialog with unsaved text', () => {
     await expect(backOffice.getField(LABEL_FIELD)).toHaveValue(TYPED_LABEL);
   });
 
+  test('shows the field whole when a phone’s keyboard leaves little room', async () => {
+    await backOffice.page.setViewportSize({ width: 320, height: 240 });
+
+    await backOffice.getField(LABEL_FIELD).scrollIntoViewIfNeeded();
+
+    await expect(backOffice.getField(LABEL_FIELD)).toBeInViewport({ ratio: 0.95 });
+  });
+
   test('asks before Escape closes it', async () => {
     await backOffice.page.keyboard.press('Escape');
 

@@ -39,11 +39,13 @@ test('a municipality goes from one admin account to the end of a crisis in the b
     await editor.getByRole('link', 'Rédiger une fiche').click();
     await draftArticle(editor);
     await editor.clickButton('Enregistrer');
+    await expect(editor.getByRole('heading', 'Risques et fiches')).toBeVisible();
 
+    // Unlike alerts, content is not streamed: the app fetches it at launch and every few minutes.
+    await phone.restartApp();
     await getPhoneText('Sanitaires').click();
     await getPhoneText('Algues toxiques').click();
     await expect(getPhoneText('Les reconnaître')).toBeVisible();
-    await phone.restartApp();
   });
 
   await test.step('the editor uploads the risk document', async () => {
@@ -54,6 +56,7 @@ test('a municipality goes from one admin account to the end of a crisis in the b
     await editor.fillFields({ 'Titre (français)': 'DICRIM de la commune' });
     await editor.submitDialog('Enregistrer');
 
+    await phone.restartApp();
     await openPhoneTab('Infos');
     await expect(getPhoneText('DICRIM de la commune')).toBeVisible();
   });

@@ -1,6 +1,7 @@
 import { subDays } from 'date-fns';
+import { readFile } from 'node:fs/promises';
 
-import { createDemoContent } from '../../../dev/demo/content';
+import { createDemoContent, getDemoFilePath } from '../../../dev/demo/content';
 import { BERRE, PELISSANNE, SALON } from '../../../dev/demo/municipalities';
 import {
   createOpenShelter,
@@ -48,6 +49,16 @@ const SECTIONS = [
   'team',
 ];
 
+/** A report's photo must be a JPEG, so the browser converts one of the demo's PNG files. */
+async function createReportPhoto(backOffice: BackOffice) {
+  const png = await readFile(getDemoFilePath('forest-access.png'), 'base64');
+  const page = await backOffice.page.context().newPage();
+  await page.setContent(`<img src="data:image/png;base64,${png}">`);
+  const jpeg = await page.locator('img').screenshot({ type: 'jpeg' });
+  await page.close();
+  return new Blob([new Uint8Array(jpeg)]);
+}
+
 async function createCrisisData({ server, staff, backOffice }: TourContext) {
   const editor = await signInStaff(server.url, 'editeur.berre');
   await publishWarning(staff, [SALON.id, PELISSANNE.id], { hazard: 'wind', level: 'yellow' });
@@ -69,7 +80,7 @@ async function createCrisisData({ server, staff, backOffice }: TourContext) {
   await updateEvent(editor, gasLeak.id, {
     updateText: { fr: 'Les secours sont sur place.', en: 'Emergency services are on site.' },
   });
-  const photo = new Blob([await backOffice.page.screenshot({ type: 'jpeg' })]);
+  const photo = await createReportPhoto(backOffice);
   await submitReport(server, { note: 'Le fossé déborde.' });
   await submitReport(server, {
     themeId: 'technological',

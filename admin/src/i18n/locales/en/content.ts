@@ -5,7 +5,7 @@ export const contentMessages: typeof fr = {
     description: 'The municipality’s risk information document, images and notices.',
     add: 'Add an item',
     edit: 'Edit the item',
-    formDescription: 'It appears in the app’s Info tab as soon as you save.',
+    formDescription: 'It appears in the app’s Info tab within a few minutes.',
     saved: 'The item is saved',
     deleteConsequence: 'This item will leave the app.',
     types: { notice: 'Notice', riskDocument: 'PDF document', image: 'Image' },

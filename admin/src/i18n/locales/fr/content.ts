@@ -3,7 +3,7 @@ export const contentMessages = {
     description: 'Le document d’information sur les risques, les images et les avis de la commune.',
     add: 'Ajouter une info',
     edit: 'Modifier l’info',
-    formDescription: 'Elle apparaît dans l’onglet Infos de l’application dès l’enregistrement.',
+    formDescription: 'Elle apparaît dans l’onglet Infos de l’application en quelques minutes.',
     saved: 'L’info est enregistrée',
     deleteConsequence: 'Cette info disparaîtra de l’application.',
     types: { notice: 'Avis', riskDocument: 'Document PDF', image: 'Image' },
