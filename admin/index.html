@@ -7,7 +7,6 @@
       content="width=device-width, initial-scale=1, interactive-widget=resizes-content"
     />
     <meta name="robots" content="noindex" />
-    <link rel="icon" type="image/svg+xml" href="../src/assets/logo.svg" />
     <title>Vigie</title>
   </head>
   <body>

@@ -2,6 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { StrictMode } from 'react';
 import { createRoot } from 'react-dom/client';
 import { RouterProvider } from 'react-router/dom';
+import logoUrl from '../../src/assets/logo.svg';
 import { queryClient } from './api/queryClient';
 import { initializeI18n } from './i18n';
 import { applyAppearance, getAppearance } from './lib/appearance';
@@ -18,6 +19,7 @@ initializeI18n();
 
 createRoot(rootElement).render(
   <StrictMode>
+    <link rel="icon" type="image/svg+xml" href={logoUrl} />
     <QueryClientProvider client={queryClient}>
       <RouterProvider router={router} />
     </QueryClientProvider>

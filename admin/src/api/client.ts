@@ -10,7 +10,7 @@ export class ApiError extends Error {
   }
 }
 
-export function hasErrorCode(error: unknown, code: string): boolean {
+export function hasErrorCode(error: unknown, code: Problem['code']): boolean {
   return error instanceof ApiError && error.problem.code === code;
 }
 

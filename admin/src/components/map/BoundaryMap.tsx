@@ -1,7 +1,7 @@
 import { Browser, geoJSON } from 'leaflet';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AttributionControl, MapContainer, TileLayer, ZoomControl } from 'react-leaflet';
+import { AttributionControl, MapContainer, TileLayer, useMap, ZoomControl } from 'react-leaflet';
 import type { BoundaryFeature } from '../../../../src/api/schema';
 import { useBoundariesQuery } from '../../api/territory';
 import { useSettings } from '../../hooks/useSettings';
@@ -20,6 +20,17 @@ interface BoundaryMapProps {
   /** Must give the map a height. */
   className: string;
   children: (boundaries: BoundaryFeature[]) => ReactNode;
+}
+
+/** Leaflet follows only the window's size, but a map also stretches with the column beside it. */
+function ContainerResizeListener(): null {
+  const map = useMap();
+  useEffect(() => {
+    const observer = new ResizeObserver(() => map.invalidateSize());
+    observer.observe(map.getContainer());
+    return () => observer.disconnect();
+  }, [map]);
+  return null;
 }
 
 function LeafletMap({
@@ -62,6 +73,7 @@ function LeafletMap({
         attributionControl={false}
         className="absolute inset-0"
       >
+        <ContainerResizeListener />
         <ZoomControl
           position="topright"
           zoomInTitle={t('map.zoomIn')}

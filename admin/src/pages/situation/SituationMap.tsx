@@ -16,7 +16,7 @@ export function SituationMap(): ReactElement {
   const { openEvents, reports, shelters } = useSituation();
 
   return (
-    <MunicipalityMap className="min-h-80 md:min-h-141" marginRatio={0.25}>
+    <MunicipalityMap className="min-h-80 md:max-h-192 md:min-h-141" marginRatio={0.25}>
       {reports.map(report => (
         <Pin
           key={report.id}
