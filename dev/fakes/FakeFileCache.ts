@@ -1,5 +1,5 @@
 import { createBearerHeaders } from '../../src/api/client';
-import type { FileCache, ImageSource } from '../../src/platform/files';
+import type { FileCache, ImageUriSource } from '../../src/platform/files';
 import type { Platform } from '../../src/platform/Platform';
 import { MemoryBlobStore, type BlobStore } from './BlobStore';
 
@@ -30,7 +30,7 @@ export class FakeFileCache implements FileCache {
     await Promise.all(obsoleteUrls.map(url => this.blobStore.delete(url)));
   }
 
-  getAuthorizedImageSource(url: string, bearerToken: string): Promise<ImageSource> {
+  getAuthorizedImageSource(url: string, bearerToken: string): Promise<ImageUriSource> {
     return Promise.resolve({ uri: url, headers: createBearerHeaders(bearerToken) });
   }
 

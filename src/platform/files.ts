@@ -1,7 +1,9 @@
-export interface ImageSource {
+export interface ImageUriSource {
   uri: string;
   headers?: Record<string, string>;
 }
+
+export type ImageSource = ImageUriSource | ImageUriSource[];
 
 /** Offline copies of server files, keyed by absolute URL. The content of a URL never changes. */
 export interface FileCache {

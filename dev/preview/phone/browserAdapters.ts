@@ -1,4 +1,4 @@
-import type { ImageSource } from '../../../src/platform/files';
+import type { ImageUriSource } from '../../../src/platform/files';
 import type { KeyValueStorage } from '../../../src/platform/storage';
 import type { BlobStore } from '../../fakes/BlobStore';
 import { FakeFileCache } from '../../fakes/FakeFileCache';
@@ -62,7 +62,10 @@ export class BrowserBlobStore implements BlobStore {
 
 export class BrowserFileCache extends FakeFileCache {
   /** A browser image cannot send headers. */
-  override async getAuthorizedImageSource(url: string, bearerToken: string): Promise<ImageSource> {
+  override async getAuthorizedImageSource(
+    url: string,
+    bearerToken: string,
+  ): Promise<ImageUriSource> {
     const { headers } = await super.getAuthorizedImageSource(url, bearerToken);
     return { uri: URL.createObjectURL(await this.fetchBlob(url, headers)) };
   }

@@ -117,9 +117,8 @@ test('deletes every file but the retained ones', async () => {
   expect(await directory.listFileNames()).toEqual([retainedUri.split('/').at(-1)]);
 });
 
-test('gives a private image its Authorization header', async () => {
-  expect(await files.getAuthorizedImageSource(FIRST_URL, 'token')).toEqual({
-    uri: FIRST_URL,
-    headers: { Authorization: 'Bearer token' },
-  });
+test('gives a private image its Authorization header, in the array form that Android needs', async () => {
+  expect(await files.getAuthorizedImageSource(FIRST_URL, 'token')).toEqual([
+    { uri: FIRST_URL, headers: { Authorization: 'Bearer token' } },
+  ]);
 });

@@ -32,7 +32,8 @@ export function createFileCache(directory: FileDirectory): FileCache {
       await Promise.all(obsoleteNames.map(name => directory.deleteFile(name)));
     },
 
+    // On Android, `Image` sends the headers only when its source is an array.
     getAuthorizedImageSource: (url, bearerToken) =>
-      Promise.resolve({ uri: url, headers: createBearerHeaders(bearerToken) }),
+      Promise.resolve([{ uri: url, headers: createBearerHeaders(bearerToken) }]),
   };
 }
