@@ -2,6 +2,7 @@ import BackgroundFetch from 'react-native-background-fetch';
 import { registerPeriodicFetch } from './backgroundFetch';
 
 jest.mock('react-native-background-fetch', () => ({
+  NETWORK_TYPE_ANY: 1,
   configure: jest.fn(async () => 2),
   registerHeadlessTask: jest.fn(),
   finish: jest.fn(),
@@ -24,6 +25,10 @@ test('keeps fetching after termination and reboot', () => {
     startOnBoot: true,
     enableHeadless: true,
   });
+});
+
+test('waits for a network of any type', () => {
+  expect(registerHandler().config.requiredNetworkType).toBe(BackgroundFetch.NETWORK_TYPE_ANY);
 });
 
 test('finishes a task only after the handler', async () => {

@@ -18,6 +18,8 @@ export function registerPeriodicFetch(handler: BackgroundTaskHandler): void {
   BackgroundFetch.configure(
     {
       minimumFetchInterval: FETCH_INTERVAL_MINUTES,
+      // Android then runs a task that came due offline as soon as the network returns.
+      requiredNetworkType: BackgroundFetch.NETWORK_TYPE_ANY,
       stopOnTerminate: false,
       startOnBoot: true,
       enableHeadless: true,
