@@ -34,12 +34,18 @@ export const MARKER_TONES: Record<MarkerVariant, Tone> = {
   report: { background: LIGHT_COLORS.surface, foreground: LIGHT_TONES.neutral.foreground },
 };
 
+export const MAP_SYMBOL_OUTLINE_COLOR = LIGHT_COLORS.onSolid;
+
 export const markerShadow = '0 1px 4px rgba(15, 23, 42, 0.4)';
 
 export const mapSize = {
   marker: 40,
   reportMarker: 34,
   markerRing: 3,
+  pin: 48,
+  position: 32,
+  boundaryStroke: 2.5,
+  zoneStroke: 1.5,
   staticMapHeight: 150,
   statusCardHeight: 94,
 } as const;

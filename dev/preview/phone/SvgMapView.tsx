@@ -14,6 +14,7 @@ import {
   type MapViewProps,
 } from '../../../src/platform/map';
 import { PinSymbol, PositionSymbol } from '../../../src/platform/MapSymbols';
+import { mapSize } from '../../../src/theme/map';
 import {
   centerCamera,
   createSvgPath,
@@ -135,6 +136,7 @@ export function SvgMapView({
                 transform={getSvgTransform(camera)}
                 fill={colors.boundaryFill}
                 stroke={colors.primary}
+                strokeWidth={mapSize.boundaryStroke}
               />
             )}
             {zones.map(({ id, center, radiusMeters }) => {
@@ -149,6 +151,7 @@ export function SvgMapView({
                   r={radiusMeters * scale}
                   fill={colors.zoneFill}
                   stroke={colors.zoneStroke}
+                  strokeWidth={mapSize.zoneStroke}
                 />
               );
             })}

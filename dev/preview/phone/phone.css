@@ -77,11 +77,7 @@ textarea {
   fill: light-dark(#f1f5ef, #1a2436);
   stroke: light-dark(#cbd5e1, #334155);
 }
-.map-boundary {
-  stroke-width: 2.5;
-}
 .map-zone {
-  stroke-width: 1.5;
   stroke-dasharray: 5 4;
 }
 .map-label,

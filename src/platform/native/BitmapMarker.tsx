@@ -18,7 +18,13 @@ export function BitmapMarker({ children, ...markerProps }: MapMarkerProps): Reac
   }, []);
 
   return (
-    <Marker anchor={CENTER_ANCHOR} {...markerProps} tracksViewChanges={isTracking}>
+    <Marker
+      anchor={CENTER_ANCHOR}
+      // Screen readers speak the title: the library passes no accessibility label to Google Maps.
+      title={markerProps.accessibilityLabel}
+      {...markerProps}
+      tracksViewChanges={isTracking}
+    >
       <View collapsable={false}>{children}</View>
     </Marker>
   );

@@ -1,12 +1,11 @@
 import { useMemo, type ReactElement } from 'react';
 import { Circle, Polygon } from 'react-native-maps';
+import { mapSize } from '../../theme/map';
 import type { MapViewProps } from '../map';
 import { PinSymbol, PositionSymbol } from '../MapSymbols';
 import { BitmapMarker } from './BitmapMarker';
 import { convertToCoordinates, convertToLatLng, convertToPolygons } from './mapGeometry';
 
-const BOUNDARY_STROKE_WIDTH = 2.5;
-const ZONE_STROKE_WIDTH = 1.5;
 const PIN_ANCHOR = { x: 0.5, y: 1 };
 
 type GoogleMapOverlaysProps = Pick<
@@ -34,7 +33,7 @@ export function GoogleMapOverlays({
           tappable={false}
           fillColor={colors.boundaryFill}
           strokeColor={colors.primary}
-          strokeWidth={BOUNDARY_STROKE_WIDTH}
+          strokeWidth={mapSize.boundaryStroke}
         />
       ))}
       {zones.map(({ id, center, radiusMeters }) => (
@@ -44,7 +43,7 @@ export function GoogleMapOverlays({
           radius={radiusMeters}
           fillColor={colors.zoneFill}
           strokeColor={colors.zoneStroke}
-          strokeWidth={ZONE_STROKE_WIDTH}
+          strokeWidth={mapSize.zoneStroke}
           zIndex={1}
         />
       ))}

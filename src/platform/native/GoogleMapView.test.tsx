@@ -111,6 +111,12 @@ test('redraws only the one of 200 markers whose appearance changes', () => {
   ).toHaveLength(1);
 });
 
+test('gives a marker its label as the title, which screen readers speak', () => {
+  renderMap({ markers: [{ ...MARKER, accessibilityLabel: 'Gas leak, Severe' }] });
+
+  expect(getNativeProps('Marker').title).toBe('Gas leak, Severe');
+});
+
 test('reports a marker press by id', () => {
   const onMarkerPress = jest.fn();
   renderMap({ markers: [MARKER], onMarkerPress });
