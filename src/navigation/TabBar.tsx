@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Icon, Touchable } from '../components/common';
+import { TAB_LIST_PROPS } from '../components/common/tabListProps';
 import { borderWidth, createStyles, radius, size, spacing } from '../theme';
 import type { TabParamList } from './routes';
 
@@ -17,7 +18,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View {...TAB_LIST_PROPS} style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {state.routes.map((route, index) => {
         const { labelKey, icon } = TABS[route.name as keyof TabParamList];
         const label = t(`common.tabs.${labelKey}`);

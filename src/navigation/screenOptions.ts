@@ -1,8 +1,14 @@
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 
-/** Full screen rather than an iOS page sheet, whose offset breaks keyboard avoidance. */
-export const MODAL_OPTIONS: NativeStackNavigationOptions = { presentation: 'fullScreenModal' };
+/**
+ * Pushed rather than presented. iOS can freeze when it dismisses a presented screen together with
+ * its `BottomSheet`, and shows an alert that is opened above one as a page sheet.
+ */
+export const MODAL_OPTIONS: NativeStackNavigationOptions = {
+  animation: 'fade',
+  gestureEnabled: false,
+};
 
 /** For a screen that renders a `Sheet`, which slides in by itself. */
 export const SHEET_OPTIONS: NativeStackNavigationOptions = {

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { createStyles, radius, shadow, size, spacing } from '../../theme';
 import { AppText } from './AppText';
+import { TAB_LIST_PROPS } from './tabListProps';
 import { Touchable } from './Touchable';
 
 interface SegmentedControlProps<Value> {
@@ -24,7 +25,11 @@ export function SegmentedControl<Value extends string | number>({
   const styles = useStyles();
   const isTabList = optionRole === 'tab';
   return (
-    <View role={isTabList ? 'tablist' : 'radiogroup'} aria-label={label} style={styles.track}>
+    <View
+      {...(isTabList ? TAB_LIST_PROPS : { role: 'radiogroup' })}
+      aria-label={label}
+      style={styles.track}
+    >
       {options.map(option => {
         const isSelected = option.value === value;
         return (

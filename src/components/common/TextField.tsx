@@ -69,6 +69,8 @@ export function TextField({
           allowFontScaling={false}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           placeholderTextColor={colors.textPlaceholder}
+          // iOS keeps the caret above the keyboard only when a multiline input does not scroll itself.
+          scrollEnabled={false}
           secureTextEntry={isPassword && !isRevealed}
           onFocus={event => {
             setIsFocused(true);
