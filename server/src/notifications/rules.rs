@@ -16,7 +16,7 @@ pub enum Action {
     /// Keeps it, if there is one. Its text follows the change, under the same id.
     Keep,
     End,
-    /// Replaces it with an alert that has a new id, which phones display.
+    /// Replaces it with an alert that has a new id, for these topics and the inherited ones.
     Alert(Vec<Topic>),
     /// Adds topics to it under the same id, or sends an alert if there is none.
     Widen(Vec<Topic>),
@@ -80,6 +80,12 @@ fn select_event_topics(category: EventCategory, is_crisis: bool) -> Vec<Topic> {
         (false, EventCategory::Weather) => vec![Topic::Weather],
         (false, EventCategory::Natural | EventCategory::Health) => Vec::new(),
     }
+}
+
+/// Whether an alert passes `topic` on to the alert that replaces it. Otherwise, a device with only
+/// that topic would cancel an alert that is still in force. `crisis` notifies only during a crisis.
+pub fn is_inherited_topic(topic: Topic) -> bool {
+    topic != Topic::Crisis
 }
 
 /// An exercise is a crisis for its own events only.

@@ -8,7 +8,9 @@ use entity::territory::municipality;
 use sea_orm::sea_query::{Expr, ExprTrait, OnConflict};
 use sea_orm::{ColumnTrait, ConnectionTrait, EntityTrait, IntoActiveModel, QueryFilter};
 
-use super::rules::{Action, EventTrigger, select_event_action, select_warning_action};
+use super::rules::{
+    Action, EventTrigger, is_inherited_topic, select_event_action, select_warning_action,
+};
 use super::subject::{Subject, SubjectId};
 use crate::common::collections::group_by_key;
 use crate::common::timestamp::get_current_time;
@@ -127,10 +129,17 @@ fn build_notification(
     let active_row = history.iter().find(|row| row.ended_at.is_none());
     let (row, previous_topics) = match (action, active_row) {
         (Action::Keep | Action::End, _) => return None,
-        (Action::Alert(topics), _) | (Action::Widen(topics), None) => (
-            subject.build_row(NotificationKind::Alert, topics),
-            Vec::new(),
-        ),
+        (Action::Alert(topics), _) | (Action::Widen(topics), None) => {
+            let inherited_topics = active_row
+                .into_iter()
+                .flat_map(|row| &row.topics)
+                .filter(|&&topic| is_inherited_topic(topic));
+            let topics = merge_topics(inherited_topics.chain(&topics));
+            (
+                subject.build_row(NotificationKind::Alert, topics),
+                Vec::new(),
+            )
+        }
         (Action::Widen(topics), Some(active_row)) => {
             let mut row = active_row.clone();
             row.topics = merge_topics(active_row.topics.iter().chain(&topics));

@@ -32,40 +32,6 @@ async fn repeating_the_current_level_changes_nothing() {
 }
 
 #[tokio::test]
-async fn the_watch_level_notifies_nobody() {
-    let (_app, editor, device) = spawn_alert_fixture().await;
-    editor.publish_event(json!({ "category": "natural" })).await;
-
-    editor.set_crisis(json!({ "level": "watch" })).await;
-
-    assert!(device.list_notifications().await.is_empty());
-}
-
-#[tokio::test]
-async fn starting_a_crisis_notifies_the_open_events_of_severity_2_or_more() {
-    let (_app, editor, device) = spawn_alert_fixture().await;
-    let event = editor.publish_event(json!({ "category": "natural" })).await;
-    editor.publish_event(json!({ "severity": 1 })).await;
-
-    editor.start_crisis().await;
-
-    assert_eq!(device.get_notification().await["eventId"], event["id"]);
-}
-
-#[tokio::test]
-async fn starting_a_crisis_widens_an_active_notification_and_keeps_its_id() {
-    let (_app, editor, device) = spawn_alert_fixture().await;
-    editor.publish_event(json!({ "category": "weather" })).await;
-    let first = device.get_notification().await;
-
-    editor.start_crisis().await;
-
-    let second = device.get_notification().await;
-    assert_eq!(second["id"], first["id"]);
-    assert_eq!(second["topics"], json!(["weather", "crisis"]));
-}
-
-#[tokio::test]
 async fn a_level_change_closes_only_the_listed_events() {
     let (_app, editor, _) = spawn_alert_fixture().await;
     editor.start_crisis().await;
@@ -78,18 +44,6 @@ async fn a_level_change_closes_only_the_listed_events() {
 
     let page = editor.get(&format!("{EVENTS_PATH}?status=open")).await;
     assert_eq!(page.json()["items"], json!([other_event]));
-}
-
-#[tokio::test]
-async fn the_alert_of_an_event_left_open_outlives_the_crisis() {
-    let (_app, editor, device) = spawn_alert_fixture().await;
-    editor.start_crisis().await;
-    editor.publish_event(json!({ "category": "natural" })).await;
-    let expected = device.get_notification().await;
-
-    editor.set_crisis(json!({ "level": "none" })).await;
-
-    assert_eq!(device.get_notification().await, expected);
 }
 
 #[tokio::test]

@@ -1,2 +1,3 @@
 mod exercises;
 mod levels;
+mod notifications;
