@@ -4,8 +4,6 @@ import { getBackoffDelayMs } from '../services/scheduling/backoff';
 
 /** Longer than two of the server's heartbeat intervals. */
 export const STREAM_IDLE_TIMEOUT_MS = 60_000;
-/** React Native retains a response's whole text until its connection closes. */
-export const MAX_STREAM_LENGTH = 2_000_000;
 
 export type StreamPlatform = Pick<Platform, 'config' | 'eventStreams'>;
 
@@ -24,7 +22,6 @@ export function openEventStream(
   let closeConnection: Unsubscribe | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let failureCount = 0;
-  let receivedLength = 0;
 
   function setTimer(callback: () => void, delayMs: number): void {
     clearTimeout(timer);
@@ -52,14 +49,9 @@ export function openEventStream(
       return;
     }
     failureCount = 0;
-    receivedLength += data.length;
-    if (receivedLength > MAX_STREAM_LENGTH) {
-      scheduleReconnection();
-    }
   }
 
   function connect(): void {
-    receivedLength = 0;
     setTimer(scheduleReconnection, STREAM_IDLE_TIMEOUT_MS);
     closeConnection = platform.eventStreams.open({
       url: platform.config.apiUrl + path,
