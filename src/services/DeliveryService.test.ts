@@ -128,6 +128,16 @@ describe('the end of an alert', () => {
     expect(phone.getNotificationHistory()).toEqual([]);
   });
 
+  it('cancels a notification that the system does not list yet', async () => {
+    const phone = await launchPhone();
+    await setActive(phone, alert);
+    jest.spyOn(phone.platform.notifications, 'getDisplayedIds').mockResolvedValue([]);
+
+    await setActive(phone);
+
+    expect(phone.getDisplayedNotifications()).toEqual([]);
+  });
+
   it('cancels an expired warning while offline', async () => {
     const phone = await launchPhone();
     await setActive(phone, buildNotification({ expiresAt: getTimeFromNow(1) }));
@@ -153,6 +163,17 @@ describe('several alerts found at once', () => {
       { id: yellowWarning.id, channel: 'quiet', isSilent: true },
       { id: extremeEvent.id, channel: 'urgent', isSilent: false },
     ]);
+  });
+
+  it('sound an alert rather than the later all-clear of another event', async () => {
+    const phone = await launchPhone();
+    const orangeWarning = buildNotification({ channel: 'normal', createdAt: getTimeFromNow(-5) });
+    await setActive(phone, alert);
+
+    const laterAllClear = { ...allClear, channel: 'normal', createdAt: getTimeFromNow(-1) };
+    await setActive(phone, laterAllClear, orangeWarning);
+
+    expect(getAudibleIds(phone)).toEqual([alert.id, orangeWarning.id]);
   });
 
   it('are grouped under a title in the app’s language', async () => {

@@ -10,10 +10,12 @@ import { isNotificationRelevant } from './rules/notifications';
 import { SerialQueue } from './scheduling/SerialQueue';
 import type { ServiceContext } from './ServiceContext';
 
+/** Only the first of a batch sounds, so an all-clear must not precede an alert of its channel. */
 function compareByUrgency(left: Notification, right: Notification): number {
   return (
     NOTIFICATION_CHANNELS.indexOf(right.channel) - NOTIFICATION_CHANNELS.indexOf(left.channel) ||
     Number(left.isExercise) - Number(right.isExercise) ||
+    Number(right.kind === 'alert') - Number(left.kind === 'alert') ||
     Date.parse(right.createdAt) - Date.parse(left.createdAt)
   );
 }
@@ -78,7 +80,9 @@ export class NotificationPresenter {
     const center = this.context.platform.notifications;
     const state = this.context.store.getState();
     const displayedIds = await center.getDisplayedIds();
-    const obsoleteIds = displayedIds.filter(id => !active.some(item => item.id === id));
+    // Android posts asynchronously, so `displayedIds` can lack one that was just displayed.
+    const knownIds = new Set([...displayedIds, ...state.notifications.active.map(({ id }) => id)]);
+    const obsoleteIds = [...knownIds].filter(id => !active.some(item => item.id === id));
     await Promise.all(obsoleteIds.map(id => center.cancel(id)));
     if ((await center.getPermission()) !== 'granted') {
       return false;

@@ -93,6 +93,16 @@ test('keeps the summary for a notification that the system does not list yet', a
   expect(notifee.cancelDisplayedNotification.mock.calls).toEqual([['alert']]);
 });
 
+test.each(['PRESS', 'DISMISSED'])('keeps no summary for a notification after %s', async type => {
+  const [emitEvent] = notifee.onBackgroundEvent.mock.lastCall;
+  const notification = await displayAlert({ id: 'removed' });
+  emitEvent({ type: EventType[type], detail: { notification } });
+
+  await center.cancel('alert');
+
+  expect(notifee.cancelDisplayedNotification).toHaveBeenLastCalledWith('group-summary');
+});
+
 test.each(['onForegroundEvent', 'onBackgroundEvent'])('reports only presses from %s', method => {
   const listener = jest.fn();
   const [emitEvent] = notifee[method].mock.lastCall;

@@ -96,9 +96,13 @@ export function createNotificationCenter(permissions: NotificationPermissions): 
   const postedIds = new Set<string>();
   let initialNotificationId: string | undefined;
 
-  function handleEvent({ type, detail }: Event): void {
-    if (type === EventType.PRESS && detail.notification) {
-      pressListeners.emit(readData(detail.notification));
+  function handleEvent({ type, detail: { notification } }: Event): void {
+    const isRemovedByUser = type === EventType.PRESS || type === EventType.DISMISSED;
+    if (isRemovedByUser && notification?.id) {
+      postedIds.delete(notification.id);
+    }
+    if (type === EventType.PRESS && notification) {
+      pressListeners.emit(readData(notification));
     }
   }
 
