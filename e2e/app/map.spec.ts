@@ -41,6 +41,61 @@ test('a marker opens its event, which says that the phone is in the zone', async
   await expect(page.getByText('You are inside the zone', { exact: true })).toBeVisible();
 });
 
+test.describe('the list sheet', () => {
+  const DRAG_STEP_COUNT = 10;
+
+  const getSheetHeader = page => page.getByRole('button', { name: '1 event in progress' });
+
+  async function getCenter(locator) {
+    const { x, y, width, height } = await locator.boundingBox();
+    return { x: x + width / 2, y: y + height / 2 };
+  }
+
+  /** Playwright's touchscreen can only tap. */
+  async function dragWithTouch(page, { x, y }, offsetY) {
+    const session = await page.context().newCDPSession(page);
+    const sendTouch = (type, touchPoints) =>
+      session.send('Input.dispatchTouchEvent', { type, touchPoints });
+    await sendTouch('touchStart', [{ x, y }]);
+    for (let step = 1; step <= DRAG_STEP_COUNT; step += 1) {
+      await sendTouch('touchMove', [{ x, y: y + (offsetY * step) / DRAG_STEP_COUNT }]);
+    }
+    await sendTouch('touchEnd', []);
+  }
+
+  async function dragWithMouse({ mouse }, { x, y }, offsetY) {
+    await mouse.move(x, y);
+    await mouse.down();
+    await mouse.move(x, y + offsetY, { steps: DRAG_STEP_COUNT });
+    await mouse.up();
+  }
+
+  test.beforeEach(async ({ staff }) => {
+    await setCrisis(staff, BERRE.id, { level: 'active' });
+    await publishEvent(staff, BERRE);
+  });
+
+  for (const [pointerType, dragPointer] of [
+    ['touch', dragWithTouch],
+    ['mouse', dragWithMouse],
+  ]) {
+    test(`expands and collapses with a ${pointerType} drag`, async ({ openPhone }) => {
+      const { page } = await openMap(openPhone);
+      const header = getSheetHeader(page);
+      const collapsedCenter = await getCenter(header);
+
+      await dragPointer(page, collapsedCenter, -150);
+      await expect(header).toHaveAttribute('aria-expanded', 'true');
+      await expect
+        .poll(async () => (await getCenter(header)).y)
+        .toBeLessThan(collapsedCenter.y - 150);
+
+      await dragPointer(page, await getCenter(header), 150);
+      await expect.poll(() => getCenter(header)).toEqual(collapsedCenter);
+    });
+  }
+});
+
 test.describe('shelters', () => {
   async function startEvacuation(staff) {
     for (const [name, lat] of [

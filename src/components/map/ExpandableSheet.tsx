@@ -1,11 +1,4 @@
-import {
-  type ReactElement,
-  type ReactNode,
-  useCallback,
-  useEffect,
-  useMemo,
-  useState,
-} from 'react';
+import { type ReactElement, type ReactNode, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, PanResponder, useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
@@ -35,32 +28,33 @@ export function ExpandableSheet({
   const restingHeight =
     useWindowDimensions().height * sheetHeightRatio[isExpanded ? 'expanded' : 'collapsed'];
   const [height] = useState(() => new Animated.Value(restingHeight));
+  const [isDragging, setIsDragging] = useState(false);
 
-  const animateToRestingHeight = useCallback(
-    () =>
-      Animated.timing(height, { toValue: restingHeight, duration, useNativeDriver: false }).start(),
-    [height, restingHeight, duration],
-  );
-  useEffect(animateToRestingHeight, [animateToRestingHeight]);
+  useEffect(() => {
+    if (!isDragging) {
+      Animated.timing(height, { toValue: restingHeight, duration, useNativeDriver: false }).start();
+    }
+  }, [isDragging, height, restingHeight, duration]);
 
   const { panHandlers } = useMemo(
     () =>
       PanResponder.create({
         onMoveShouldSetPanResponderCapture: (_event, { dy }) => Math.abs(dy) > MIN_DRAG_DISTANCE,
+        onPanResponderGrant: () => setIsDragging(true),
         onPanResponderMove: (_event, { dy }) =>
           height.setValue(Math.max(size.header, restingHeight - dy)),
         onPanResponderRelease: (_event, { dy }) => {
-          animateToRestingHeight();
+          setIsDragging(false);
           onExpandedChange(dy < 0);
         },
-        onPanResponderTerminate: animateToRestingHeight,
+        onPanResponderTerminate: () => setIsDragging(false),
       }),
-    [height, restingHeight, animateToRestingHeight, onExpandedChange],
+    [height, restingHeight, onExpandedChange],
   );
 
   return (
     <Animated.View style={[styles.sheet, { height }]}>
-      <View {...panHandlers}>
+      <View {...panHandlers} style={isDragging && styles.draggedHeader}>
         <Touchable
           aria-label={title}
           aria-expanded={isExpanded}
@@ -89,5 +83,7 @@ const useStyles = createStyles(({ colors }) => ({
     boxShadow: shadow.floating,
   },
   header: { minHeight: size.touchTarget, gap: spacing.sm, paddingHorizontal: spacing.lg },
+  // The end of a drag must not count as a press.
+  draggedHeader: { pointerEvents: 'box-only' },
   titleRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
 }));
