@@ -84,6 +84,25 @@ test('closing an event replaces its alert with one all-clear', async ({ staff, o
     .toMatchObject([{ data: { kind: 'allClear', eventId: event.id } }]);
 });
 
+test('after a crisis, the phone shows the new instruction of an event left open', async ({
+  staff,
+  openPhone,
+}) => {
+  await setCrisis(staff, BERRE.id, { level: 'active' });
+  const event = await publishEvent(staff, BERRE, { category: 'natural' });
+  const phone = await openPhone(IN_BERRE);
+  await expectNotifications(phone, [/Take shelter/]);
+  await setCrisis(staff, BERRE.id, { level: 'none' });
+
+  await updateEvent(staff, event.id, {
+    updateText: { fr: 'L’eau monte.', en: null },
+    instruction: 'evacuate',
+  });
+
+  await expectNotifications(phone, [/Evacuate/]);
+  await expect(phone.page.getByText(/^(Take shelter|Evacuate)/)).toHaveText([/^Evacuate/]);
+});
+
 test('an alert published after a server restart arrives', async ({ server, staff, openPhone }) => {
   const phone = await openPhone(IN_BERRE);
   await expectRegisteredDeviceCount(staff, BERRE.id, 1);

@@ -17,7 +17,7 @@ const index = fc.nat(9);
 /** A step is the name of a `DeliverySimulation` method, followed by its arguments. */
 const createStep = (methodName, ...args) => fc.tuple(fc.constant(methodName), ...args);
 
-const step = fc.oneof(
+const staffOrPhoneStep = fc.oneof(
   createStep('publishEvent', municipality, severity),
   createStep('publishWarning', fc.subarray(MUNICIPALITIES, { minLength: 1 }), severity),
   createStep('updateEvent', index, severity),
@@ -27,17 +27,24 @@ const step = fc.oneof(
   createStep('restartApp', fc.constantFrom('active', 'background')),
   createStep('expectAlertsInForce'),
 );
+const serverStep = createStep('restartServer', fc.constantFrom('SIGTERM', 'SIGKILL'));
+// A server restart takes far longer than any other step.
+const step = fc.oneof(
+  { arbitrary: staffOrPhoneStep, weight: 19 },
+  { arbitrary: serverStep, weight: 1 },
+);
 
 test('random publishes, moves, disconnects and restarts duplicate, misroute and miss no alert', async ({
   server,
   staff,
 }) => {
+  test.slow();
   for (const { id } of MUNICIPALITIES) {
     await setCrisis(staff, id, { level: 'active' });
   }
 
   const property = fc.asyncProperty(fc.array(step, { maxLength: 60, size: 'max' }), async steps => {
-    const simulation = new DeliverySimulation(server.url, staff);
+    const simulation = new DeliverySimulation(server, staff);
     await simulation.install();
     try {
       for (const [methodName, ...args] of steps) {

@@ -8,8 +8,13 @@ import type { AppStateStatus } from '../../src/platform/appState';
 import type { LocalNotification } from '../../src/platform/notifications';
 import { WARNING_LEVELS } from '../../src/services/rules/warnings';
 import { createRuntime, type Runtime } from '../../src/services/runtime';
+import { MAX_BACKOFF_DELAY_MS } from '../../src/services/scheduling/backoff';
 import { SsePushGateway } from '../../src/services/SsePushGateway';
 import { locationModeChanged, onboardingCompleted } from '../../src/store/slices/settingsSlice';
+import type { TestServer } from './server';
+
+/** After a server restart, the phone can wait one full backoff delay before it reconnects. */
+const DELIVERY_TIMEOUT_MS = 2 * MAX_BACKOFF_DELAY_MS;
 
 type Municipality = typeof BERRE;
 
@@ -33,7 +38,6 @@ function getSubjectId({ data }: LocalNotification): string {
 
 /** One phone that runs the real runtime in Node, and a model of what it must show. */
 export class DeliverySimulation {
-  private readonly staff: StaffClient;
   private readonly platform: FakePlatform;
   private runtime: Runtime;
   private municipalityId = BERRE.id;
@@ -41,10 +45,12 @@ export class DeliverySimulation {
   /** Each display, with the municipality that the phone was in. */
   private readonly displays: (LocalNotification & { municipalityId: string })[] = [];
 
-  constructor(apiUrl: string, staff: StaffClient) {
-    this.staff = staff;
+  constructor(
+    private readonly server: TestServer,
+    private readonly staff: StaffClient,
+  ) {
     this.platform = createFakePlatform({
-      apiUrl,
+      apiUrl: server.url,
       handleRequest: fetch,
       deviceState: {
         position: BERRE.position,
@@ -150,6 +156,10 @@ export class DeliverySimulation {
     await runtime.ready;
   }
 
+  restartServer(signal: NodeJS.Signals): Promise<void> {
+    return this.server.restart(signal);
+  }
+
   /** Reconnects, and waits until the phone displays exactly the alerts in force where it is. */
   async expectAlertsInForce(): Promise<void> {
     this.setOnline(true);
@@ -157,7 +167,10 @@ export class DeliverySimulation {
       .filter(alert => alert.severity >= 2 && alert.municipalityIds.includes(this.municipalityId))
       .map(({ id }) => id);
     await expect
-      .poll(() => this.getDisplayedSubjectIds(), { intervals: [10, 50] })
+      .poll(() => this.getDisplayedSubjectIds(), {
+        intervals: [10, 50],
+        timeout: DELIVERY_TIMEOUT_MS,
+      })
       .toEqual(expectedIds.sort());
   }
 
