@@ -4,7 +4,7 @@ import { useArticle } from '../../hooks/useContent';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useLanguage } from '../../hooks/useSystem';
 import { type ReflexPhase, useRootNavigation } from '../../navigation/routes';
-import { Button, EmergencyCall, Header, IconButton, Screen } from '../common';
+import { Button, EmergencyCall, Header, Screen, ShareButton } from '../common';
 import { StaleNotice } from './StaleNotice';
 
 interface AlertScreenProps {
@@ -31,14 +31,8 @@ export function AlertScreen({
   const navigation = useRootNavigation();
   const { platform, snapshots } = useRuntime();
   const article = useArticle(articleId, municipalityId);
-
-  function shareAlert(): void {
-    const url = `${platform.config.apiUrl}/alerts/${municipalityId}?lang=${lang}`;
-    void platform.links.share({
-      title: shareTitle,
-      message: [shareTitle, shareDetail, url].join('\n'),
-    });
-  }
+  const publicPageUrl = `${platform.config.apiUrl}/alerts/${municipalityId}?lang=${lang}`;
+  const shareMessage = [shareTitle, shareDetail, publicPageUrl].join('\n');
 
   const footer = article ? (
     <Button
@@ -58,17 +52,7 @@ export function AlertScreen({
 
   return (
     <Screen
-      header={
-        <Header
-          actions={
-            <IconButton
-              icon="share-variant-outline"
-              label={t('common.share')}
-              onPress={shareAlert}
-            />
-          }
-        />
-      }
+      header={<Header actions={<ShareButton title={shareTitle} message={shareMessage} />} />}
       footer={footer}
       onRefresh={() => snapshots.refreshMunicipality(municipalityId)}
     >

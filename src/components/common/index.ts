@@ -24,6 +24,7 @@ export { RadioCard, RadioRow } from './Radio';
 export { ListScreen, Screen, ScreenFrame } from './Screen';
 export { Section } from './Section';
 export { SegmentedControl } from './SegmentedControl';
+export { ShareButton } from './ShareButton';
 export { Sheet, SheetHandle } from './Sheet';
 export { Skeleton, SkeletonGroup, SkeletonList } from './Skeleton';
 export { SwitchRow } from './SwitchRow';

@@ -2,17 +2,8 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import {
-  Badge,
-  EmptyState,
-  ErrorState,
-  Header,
-  IconButton,
-  Screen,
-  ScreenFrame,
-} from '../../components/common';
-import { FileLoading } from '../../components/info/FileLoading';
-import { useCachedFile } from '../../hooks/useCachedFile';
+import { Badge, EmptyState, Header, IconButton, Screen } from '../../components/common';
+import { FileViewer } from '../../components/info/FileViewer';
 import type { RootScreenProps } from '../../navigation/routes';
 import { usePlatform } from '../../platform/PlatformContext';
 import { createStyles, spacing } from '../../theme';
@@ -23,7 +14,6 @@ export function DocumentViewerScreen({ route }: RootScreenProps<'DocumentViewer'
   const insets = useSafeAreaInsets();
   const { PdfView, config, links } = usePlatform();
   const { title, path } = route.params;
-  const file = useCachedFile(path);
   const [page, setPage] = useState<{ rank: number; total: number }>();
   const [isUnreadable, setIsUnreadable] = useState(false);
   // The native viewer draws pages as images on Android, so screen reader users need another app.
@@ -52,37 +42,27 @@ export function DocumentViewerScreen({ route }: RootScreenProps<'DocumentViewer'
       </Screen>
     );
   }
-  if (file.status === 'error') {
-    return (
-      <Screen header={header}>
-        <ErrorState
-          title={t('info.documentUnavailable')}
-          message={t('info.downloadFailed')}
-          onRetry={file.retry}
-        />
-      </Screen>
-    );
-  }
   return (
-    <ScreenFrame header={header}>
-      {file.status === 'ready' ? (
-        <PdfView
-          uri={file.uri}
-          accessibilityLabel={title}
-          onLoad={total => setPage({ rank: 1, total })}
-          onPageChange={(rank, total) => setPage({ rank, total })}
-          onError={() => setIsUnreadable(true)}
-          style={styles.document}
-        />
-      ) : (
-        <FileLoading />
+    <FileViewer path={path} header={header} errorTitle={t('info.documentUnavailable')}>
+      {uri => (
+        <>
+          <PdfView
+            uri={uri}
+            accessibilityLabel={title}
+            onLoad={total => setPage({ rank: 1, total })}
+            onPageChange={(rank, total) => setPage({ rank, total })}
+            onError={() => setIsUnreadable(true)}
+            style={styles.document}
+          />
+
+          {page && (
+            <View style={[styles.pageIndicator, { bottom: insets.bottom + spacing.lg }]}>
+              <Badge tone="navy" label={t('common.rank', page)} />
+            </View>
+          )}
+        </>
       )}
-      {page && (
-        <View style={[styles.pageIndicator, { bottom: insets.bottom + spacing.lg }]}>
-          <Badge tone="navy" label={t('common.rank', page)} />
-        </View>
-      )}
-    </ScreenFrame>
+    </FileViewer>
   );
 }
 

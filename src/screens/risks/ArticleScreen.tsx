@@ -5,11 +5,11 @@ import type { Article } from '../../api/schema';
 import {
   EmergencyCall,
   Header,
-  IconButton,
   Notice,
   parseIconName,
   Screen,
   Section,
+  ShareButton,
 } from '../../components/common';
 import { ContentPlaceholder } from '../../components/info/ContentPlaceholder';
 import { ArticleBody } from '../../components/risks/ArticleBody';
@@ -18,8 +18,6 @@ import { getReflexActions, REFLEX_PHASES, ReflexSheet } from '../../components/r
 import { useArticle } from '../../hooks/useContent';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { RootScreenProps } from '../../navigation/routes';
-import { usePlatform } from '../../platform/PlatformContext';
-import { logUnexpectedError } from '../../services/logging';
 
 /** The whole reflex sheet, so that the recipient needs neither the app nor a connection. */
 function buildShareMessage(t: TFunction, article: Article): string {
@@ -35,7 +33,6 @@ function buildShareMessage(t: TFunction, article: Article): string {
 export function ArticleScreen({ route }: RootScreenProps<'Article'>): ReactElement {
   const { t } = useTranslation();
   const { lang, formatDate } = useFormatters();
-  const { links } = usePlatform();
   const { municipalityId, articleId } = route.params;
   const article = useArticle(articleId, municipalityId);
   // A deep link can carry any value.
@@ -53,23 +50,11 @@ export function ArticleScreen({ route }: RootScreenProps<'Article'>): ReactEleme
     );
   }
 
-  const shareArticle = (): void => {
-    links
-      .share({ title: article.title, message: buildShareMessage(t, article) })
-      .catch(logUnexpectedError);
-  };
-
   return (
     <Screen
       header={
         <Header
-          actions={
-            <IconButton
-              icon="share-variant-outline"
-              label={t('common.share')}
-              onPress={shareArticle}
-            />
-          }
+          actions={<ShareButton title={article.title} message={buildShareMessage(t, article)} />}
         />
       }
       footer={<EmergencyCall />}
