@@ -1,11 +1,10 @@
 //! Compares a département's timeline with its stored warnings.
 
-use std::collections::HashMap;
-
 use chrono::{DateTime, Utc};
 use entity::alerts::{Hazard, WarningKind, WarningLevel, WarningSource, warning};
 use uuid::Uuid;
 
+use super::series::SeriesSelector;
 use super::timeline::{TimelineEntry, has_overlap};
 use super::types::ImportStatus;
 
@@ -25,32 +24,33 @@ pub fn reconcile_warnings(
     mut stored_warnings: Vec<warning::Model>,
     now: DateTime<Utc>,
 ) -> Vec<WarningChange> {
-    // The warnings of one hazard share a series, which notifies only when its highest level rises.
-    let mut series_ids: HashMap<_, _> = stored_warnings
-        .iter()
-        .map(|warning| (warning.hazard, warning.series_id))
-        .collect();
     stored_warnings.sort_by_key(|warning| warning.valid_from);
+    let mut series_selector = SeriesSelector::new(stored_warnings.clone(), now);
 
     let mut changes = Vec::new();
     for entry in timeline {
         let mut warning = build_warning(source, municipality_ids, entry);
-        changes.push(if warning.valid_to <= now {
-            WarningChange {
+        if warning.valid_to <= now {
+            changes.push(WarningChange {
                 warning,
                 status: ImportStatus::Expired,
                 must_save: false,
+            });
+            continue;
+        }
+        let change = match find_predecessor_index(&stored_warnings, &warning, &series_selector) {
+            Some(index) => continue_warning(&stored_warnings.remove(index), warning, now),
+            None => {
+                warning.series_id = series_selector.select_series_id(&warning);
+                WarningChange {
+                    warning,
+                    status: ImportStatus::Created,
+                    must_save: true,
+                }
             }
-        } else if let Some(index) = find_predecessor_index(&stored_warnings, &warning) {
-            continue_warning(&stored_warnings.remove(index), warning, now)
-        } else {
-            warning.series_id = *series_ids.entry(warning.hazard).or_insert(warning.id);
-            WarningChange {
-                warning,
-                status: ImportStatus::Created,
-                must_save: true,
-            }
-        });
+        };
+        series_selector.record_assignment(change.warning.clone());
+        changes.push(change);
     }
     for mut warning in stored_warnings {
         warning.withdrawn_at = Some(now);
@@ -93,6 +93,7 @@ fn build_warning(
 fn find_predecessor_index(
     stored_warnings: &[warning::Model],
     warning: &warning::Model,
+    series_selector: &SeriesSelector,
 ) -> Option<usize> {
     let is_candidate = |stored: &warning::Model| {
         stored.hazard == warning.hazard
@@ -101,6 +102,7 @@ fn find_predecessor_index(
                 &(stored.valid_from..stored.valid_to),
                 &(warning.valid_from..warning.valid_to),
             )
+            && series_selector.can_join_series(warning, stored.series_id)
     };
     stored_warnings
         .iter()

@@ -1,6 +1,6 @@
 //! The vigilance map: levels by period, département and hazard.
 
-use std::collections::HashMap;
+use std::collections::{HashMap, HashSet};
 use std::ops::Range;
 
 use chrono::{DateTime, Utc};
@@ -119,11 +119,34 @@ pub fn parse_vigilance_map(bytes: &[u8]) -> Result<Bulletin, ImportError> {
                 .push(forecast);
         }
     }
+    for forecasts in forecasts_by_department.values_mut() {
+        add_omitted_coastal_forecasts(forecasts);
+    }
     Ok(Bulletin {
         source: WarningSource::Vigilance,
         issued_at,
         forecasts_by_department,
     })
+}
+
+/// A map can list a département without its coast, whose earlier warnings it then withdraws.
+fn add_omitted_coastal_forecasts(forecasts: &mut Vec<Forecast>) {
+    let coastal_periods: HashSet<_> = forecasts
+        .iter()
+        .filter(|forecast| forecast.is_coastal)
+        .map(|forecast| &forecast.period)
+        .collect();
+    let empty_forecasts: Vec<_> = forecasts
+        .iter()
+        .filter(|forecast| !coastal_periods.contains(&forecast.period))
+        .map(|inland| Forecast {
+            issued_at: inland.issued_at,
+            is_coastal: true,
+            period: inland.period.clone(),
+            slots: Vec::new(),
+        })
+        .collect();
+    forecasts.extend(empty_forecasts);
 }
 
 /// Returns `30` for the coast `3010`, and `None` for the département `10`.
