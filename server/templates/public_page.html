@@ -30,6 +30,7 @@
 <main>
   <h1>{{ municipality_name }}</h1>
   {% include "public_page_status.html" %}
+  {% if !snapshot.is_exercise %}{% include "public_page_crisis.html" %}{% endif %}
 
   {% for event in self.limit_alerts(open_events) if !event.is_exercise %}
     {% include "public_page_event.html" %}
@@ -66,14 +67,17 @@
         {{ labels.reflex_sheet }} · {{ translation.title }}
         {% if *article_lang != lang %}{{ macros::render_french_badge() }}{% endif %}
       </h2>
+      <p class="secondary">{{ labels.reflex_sheet_notice }}</p>
       <ol class="card actions" lang="{{ article_lang.to_value() }}">
-        {% for action in translation.reflex_sheet.during %}
+        {% for action in self.select_actions(translation) %}
           <li>{{ self.truncate_text(action) }}</li>
         {% endfor %}
       </ol>
     </section>
   {% endif %}
 
+  {# Above a real alert, "This is an exercise" would seem to apply to it. #}
+  {% if snapshot.is_exercise %}{% include "public_page_crisis.html" %}{% endif %}
   {% for event in self.limit_alerts(open_events) if event.is_exercise %}
     {% include "public_page_event.html" %}
   {% endfor %}

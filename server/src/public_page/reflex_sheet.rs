@@ -7,7 +7,7 @@ use crate::content::{ArticleScope, StaffArticle, list_articles};
 use crate::error::AppResult;
 use crate::events::Event;
 use crate::snapshots::Snapshot;
-use crate::warnings::get_article_id;
+use crate::warnings::{Warning, get_article_id};
 
 /// Loads the articles that `events` and `warnings` link to, with the municipalities' copies.
 pub async fn load_linked_articles(
@@ -30,7 +30,18 @@ pub async fn load_linked_articles(
     list_articles(db, ArticleScope::WithCopies(&Vec::from_iter(ids))).await
 }
 
-/// Selects the article of the most important real alert: an event, or else a warning.
+/// Lists the warnings above green: those in force, then the upcoming ones, each by level.
+pub fn list_displayed_warnings(snapshot: &Snapshot) -> Vec<&Warning> {
+    let mut warnings: Vec<_> = snapshot
+        .warnings
+        .iter()
+        .filter(|warning| warning.level > WarningLevel::Green)
+        .collect();
+    warnings.sort_by_key(|warning| warning.valid_from > snapshot.confirmed_at);
+    warnings
+}
+
+/// Selects the article of the most important real alert: an event, or else the first warning.
 pub fn select_article<'a>(
     snapshot: &Snapshot,
     articles: &'a [StaffArticle],
@@ -39,14 +50,10 @@ pub fn select_article<'a>(
         .events
         .iter()
         .find(|event| event.closed_at.is_none() && !event.is_exercise);
-    let warning = snapshot
-        .warnings
-        .iter()
-        .find(|warning| warning.level > WarningLevel::Green);
     // An event with no article gets none: the sheet of a lesser alert could contradict it.
     let article_id = match real_event {
         Some(event) => event.article_id.as_deref()?,
-        None => warning?.article_id?,
+        None => list_displayed_warnings(snapshot).first()?.article_id?,
     };
 
     let is_own_copy = |article: &&StaffArticle| {

@@ -9,6 +9,7 @@ use serde::Serialize;
 use super::cache::PageVariant;
 use super::format_page_url;
 use super::labels::{ENGLISH_LABELS, FRENCH_LABELS, Labels};
+use super::reflex_sheet::list_displayed_warnings;
 use crate::common::text::truncate_text;
 use crate::common::vocabulary::{Section, get_exercise_label, get_label};
 use crate::content::ArticleTranslation;
@@ -66,7 +67,6 @@ struct PageView<'a> {
     snapshot: &'a Snapshot,
     open_events: Vec<&'a Event>,
     ended_events: Vec<&'a Event>,
-    /// Above green: those in force, then the upcoming ones.
     warnings: Vec<&'a Warning>,
     article: Option<(Lang, &'a ArticleTranslation)>,
 }
@@ -100,12 +100,6 @@ impl<'a> PageView<'a> {
             .iter()
             .partition(|event| event.closed_at.is_none());
         open_events.sort_by_key(|event| event.is_exercise);
-        let mut warnings: Vec<_> = snapshot
-            .warnings
-            .iter()
-            .filter(|warning| warning.level > WarningLevel::Green)
-            .collect();
-        warnings.sort_by_key(|warning| warning.valid_from > snapshot.confirmed_at);
         let article = entry
             .public_page
             .article
@@ -125,7 +119,7 @@ impl<'a> PageView<'a> {
             snapshot,
             open_events,
             ended_events,
-            warnings,
+            warnings: list_displayed_warnings(snapshot),
             article,
         }
     }
@@ -150,13 +144,25 @@ impl<'a> PageView<'a> {
             .any(|warning| warning.kind == WarningKind::ForestFire)
     }
 
+    /// The sheet of an upcoming warning says how to prepare, as it does in the app.
+    fn select_actions<'b>(&self, translation: &'b ArticleTranslation) -> &'b [String] {
+        let has_real_event = self.open_events.iter().any(|event| !event.is_exercise);
+        if has_real_event || self.find_warning_in_force().is_some() {
+            &translation.reflex_sheet.during
+        } else {
+            &translation.reflex_sheet.before
+        }
+    }
+
+    fn find_warning_in_force(&self) -> Option<&Warning> {
+        let first_warning = self.warnings.first().copied();
+        first_warning.filter(|warning| !self.is_upcoming(warning))
+    }
+
     /// Describes the most important alert in force. A real one comes before an exercise.
     fn describe_main_alert(&self) -> Option<String> {
         let event = self.open_events.first();
-        let warning = self
-            .warnings
-            .first()
-            .filter(|warning| !self.is_upcoming(warning));
+        let warning = self.find_warning_in_force();
         let (headline, is_exercise) = match (event, warning) {
             (Some(event), _) if !event.is_exercise || warning.is_none() => {
                 (self.describe_event(event), event.is_exercise)

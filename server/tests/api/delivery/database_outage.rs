@@ -28,6 +28,20 @@ async fn polls_keep_answering_without_a_newer_confirmation() {
 }
 
 #[tokio::test]
+async fn the_public_page_says_unknown_instead_of_no_alert() {
+    let app = TestApp::spawn().await;
+    let (replica, proxy) = DatabaseProxy::spawn_replica(&app, ProxyMode::Forward).await;
+    let path = format!("/alerts/{MUNICIPALITY_A}?lang=en");
+    replica.anonymous().get(&path).await.assert_status(200);
+
+    start_outage(&replica, &proxy).await;
+
+    let page = replica.anonymous().get(&path).await.text();
+    assert!(page.contains("Current situation unknown"), "{page}");
+    assert!(!page.contains("No current alert"), "{page}");
+}
+
+#[tokio::test]
 async fn heartbeats_continue_without_a_newer_confirmation() {
     let (app, _, device) = spawn_alert_fixture().await;
     let (replica, proxy) = DatabaseProxy::spawn_replica(&app, ProxyMode::Forward).await;

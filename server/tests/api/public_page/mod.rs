@@ -4,7 +4,6 @@ use serde_json::{Value, json};
 use crate::support::*;
 
 const PAGE_PATH: &str = "/alerts/13001";
-const CONTENT_DIRECTORY: &str = concat!(env!("CARGO_MANIFEST_DIR"), "/../content");
 
 async fn fetch_page(app: &TestApp, query: &str) -> String {
     app.anonymous()
@@ -15,9 +14,7 @@ async fn fetch_page(app: &TestApp, query: &str) -> String {
 }
 
 async fn create_flood_article_copy(app: &TestApp, editor: &TestClient, actions: Value) {
-    app.run_cli(&["import-content", CONTENT_DIRECTORY], "")
-        .await
-        .assert_success();
+    app.import_starter_content().await;
     let request = json!({
         "municipalityId": MUNICIPALITY_A,
         "sourceArticleId": "flood",
@@ -27,7 +24,7 @@ async fn create_flood_article_copy(app: &TestApp, editor: &TestClient, actions: 
             "title": "Inondation",
             "summary": "Crue du canal.",
             "bodyMarkdown": "Le canal déborde.",
-            "reflexSheet": { "before": [], "during": actions, "after": [] },
+            "reflexSheet": { "before": ["Fermez la martelière."], "during": actions, "after": [] },
         },
     });
     editor
@@ -92,6 +89,18 @@ async fn the_link_preview_labels_an_exercise() {
 }
 
 #[tokio::test]
+async fn a_real_warning_comes_before_the_notice_of_an_exercise() {
+    let (app, editor, _) = spawn_alert_fixture().await;
+    editor.start_exercise().await;
+    editor.publish_warning(json!({})).await;
+
+    let page = fetch_page(&app, "").await;
+
+    let (before_notice, _) = page.split_once("Ceci est un exercice").unwrap();
+    assert_contains(before_notice, "<h2>Pluie-inondation</h2>");
+}
+
+#[tokio::test]
 async fn an_untranslated_update_is_shown_in_french_with_a_label() {
     let (app, editor, _) = spawn_alert_fixture().await;
     editor
@@ -112,6 +121,34 @@ async fn a_warning_shows_the_reflex_sheet_of_the_municipality() {
     editor.publish_warning(json!({})).await;
 
     assert_contains(&fetch_page(&app, "").await, "<li>Montez au château.</li>");
+}
+
+#[tokio::test]
+async fn the_reflex_sheet_is_that_of_the_warning_in_force_not_of_a_higher_upcoming_one() {
+    let (app, editor, _) = spawn_alert_fixture().await;
+    create_flood_article_copy(&app, &editor, json!(["Montez au château."])).await;
+    editor.publish_warning(json!({})).await;
+
+    let heatwave =
+        json!({ "hazard": "heatwave", "level": "red", "validFrom": add_hours_to_now(6) });
+    editor.publish_warning(heatwave).await;
+
+    assert_contains(&fetch_page(&app, "").await, "<li>Montez au château.</li>");
+}
+
+#[tokio::test]
+async fn an_upcoming_warning_shows_how_to_prepare() {
+    let (app, editor, _) = spawn_alert_fixture().await;
+    create_flood_article_copy(&app, &editor, json!(["Montez au château."])).await;
+
+    editor
+        .publish_warning(json!({ "validFrom": add_hours_to_now(6) }))
+        .await;
+
+    assert_contains(
+        &fetch_page(&app, "").await,
+        "<li>Fermez la martelière.</li>",
+    );
 }
 
 #[tokio::test]
