@@ -17,6 +17,7 @@ const WORDS = {
   fr: {
     adjacentDays: ['hier', 'aujourd’hui', 'demain'],
     justNow: 'à l’instant',
+    midnight: 'minuit',
     dayUnit: 'j',
     formatElapsed: (duration: string): string => `il y a ${duration}`,
     zoneNote: 'heure locale en France',
@@ -24,6 +25,7 @@ const WORDS = {
   en: {
     adjacentDays: ['yesterday', 'today', 'tomorrow'],
     justNow: 'just now',
+    midnight: 'midnight',
     dayUnit: 'd',
     formatElapsed: (duration: string): string => `${duration} ago`,
     zoneNote: 'local time in France',
@@ -138,16 +140,26 @@ const PREPOSITIONS = {
 
 export type TimePreposition = keyof typeof PREPOSITIONS.fr;
 
-/** "until 22:00", "until tomorrow 06:00", "jusqu’au 3 janvier 06:00". */
+const MIDNIGHT_CLOCK_TIME = '00:00';
+
+/** "until 22:00", "until midnight", "until tomorrow 06:00", "jusqu’au 3 janvier 06:00". */
 export function formatTimePhrase(
   preposition: TimePreposition,
   time: Timestamp,
   context: TimeContext,
 ): string {
+  const clockTime = formatClockTime(time, context);
+  // Bulletins end at midnight, and "until tomorrow 00:00" would be read as tomorrow night.
+  const isEndOfDay = preposition === 'until' && clockTime.startsWith(MIDNIGHT_CLOCK_TIME);
+  const day = isEndOfDay ? new Date(time).getTime() - millisecondsInMinute : time;
+  const dayDistance = Math.abs(getDayOffset(day, context));
   const forms = PREPOSITIONS[context.lang][preposition];
-  const dayDistance = Math.abs(getDayOffset(time, context));
-  const prefix = [forms.time, forms.adjacentDay][dayDistance] ?? forms.date;
-  return `${prefix} ${formatTime(time, context)}`.trim();
+  const parts = [
+    [forms.time, forms.adjacentDay][dayDistance] ?? forms.date,
+    dayDistance > 0 && formatDay(day, context),
+    isEndOfDay ? clockTime.replace(MIDNIGHT_CLOCK_TIME, WORDS[context.lang].midnight) : clockTime,
+  ];
+  return parts.filter(Boolean).join(' ');
 }
 
 /** "just now", "4 min ago", "2 h ago". Hermes has no `Intl.RelativeTimeFormat`. */

@@ -37,6 +37,8 @@ describe('times', () => {
   it.each([
     ['2027-07-10T20:00:00Z', 'jusqu’à 22:00'],
     ['2027-07-11T04:00:00Z', 'jusqu’à demain 06:00'],
+    ['2027-07-10T22:00:00Z', 'jusqu’à minuit'],
+    ['2027-07-11T22:00:00Z', 'jusqu’à demain minuit'],
     ['2027-08-01T04:00:00Z', 'jusqu’au 1er août 06:00'],
     ['2028-07-11T04:00:00Z', 'jusqu’au 11 juillet 2028 06:00'],
   ])('phrases an end at %s as "%s"', (time, expected) => {

@@ -1,4 +1,11 @@
-import type { EventCategory, Hazard, Instruction, ThemeKey, WarningLevel } from '../api/schema';
+import type {
+  EventCategory,
+  Hazard,
+  Instruction,
+  ThemeKey,
+  WarningKind,
+  WarningLevel,
+} from '../api/schema';
 
 export const THEME_ICONS = {
   natural: 'image-filter-hdr',
@@ -13,6 +20,12 @@ export const CATEGORY_ICONS = {
   natural: THEME_ICONS.natural,
   health: THEME_ICONS.health,
 } as const satisfies Record<EventCategory, string>;
+
+/** For a kind whose every hazard is green. */
+export const WARNING_KIND_ICONS = {
+  weather: 'weather-sunny',
+  forestFire: 'pine-tree',
+} as const satisfies Record<WarningKind, string>;
 
 export const HAZARD_ICONS = {
   wind: 'weather-windy',

@@ -1,38 +1,68 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { WarningKind, WarningLevel } from '../../api/schema';
+import type { Warning, WarningKind, WarningLevel } from '../../api/schema';
 import type { Situation } from '../../hooks/useSituation';
 import { joinLabels } from '../../i18n/formatText';
 import { getLevelLabel } from '../../i18n/labels';
 import { useFormatters } from '../../i18n/useFormatters';
-import { createStyles, LEVEL_BADGE_TONES, spacing, useTheme } from '../../theme';
-import { AppText, Badge, type BadgeProps, Card, Icon } from '../common';
-
-const KIND_ICONS = { weather: 'weather-sunny', forestFire: 'pine-tree' } as const;
+import { useRootNavigation } from '../../navigation/routes';
+import {
+  createStyles,
+  LEVEL_BADGE_TONES,
+  size,
+  spacing,
+  useTheme,
+  WARNING_KIND_ICONS,
+} from '../../theme';
+import { AppText, Badge, Card, Icon, Touchable } from '../common';
 
 interface CurrentLevelProps {
   kind: WarningKind;
   /** Null without a bulletin, which is "no data" and never green. */
   level: WarningLevel | null;
+  /** The unexpired warnings, by level and then by start. */
+  warnings: readonly Warning[];
 }
 
-function CurrentLevel({ kind, level }: CurrentLevelProps): ReactElement {
+function CurrentLevel({ kind, level, warnings }: CurrentLevelProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useRootNavigation();
   const styles = useStyles();
   const title = t(`home.warningKind.${kind}`);
-  const badge: BadgeProps = level
-    ? {
-        label: getLevelLabel(t, kind, level),
-        tone: LEVEL_BADGE_TONES[level],
-        icon: KIND_ICONS[kind],
-      }
-    : { label: t('home.noData'), icon: 'minus-circle-outline' };
+  const warning = warnings.find(item => item.kind === kind && item.level === level);
+  if (!warning) {
+    return (
+      <View
+        accessible
+        role="group"
+        aria-label={joinLabels(title, t('home.noData'))}
+        style={styles.level}
+      >
+        <AppText variant="caption">{title}</AppText>
+        <Badge label={t('home.noData')} icon="minus-circle-outline" />
+      </View>
+    );
+  }
+
+  const { id: warningId, municipalityId } = warning;
+  const levelLabel = getLevelLabel(t, kind, warning.level);
   return (
-    <View accessible role="group" aria-label={joinLabels(title, badge.label)} style={styles.level}>
-      <AppText variant="caption">{title}</AppText>
-      <Badge {...badge} />
-    </View>
+    <Touchable
+      aria-label={joinLabels(title, levelLabel)}
+      onPress={() => navigation.navigate('WarningDetail', { municipalityId, warningId })}
+      style={styles.level}
+    >
+      <View style={styles.levelTitle}>
+        <AppText variant="caption">{title}</AppText>
+        <Icon name="chevron-right" size="xs" color="control" />
+      </View>
+      <Badge
+        label={levelLabel}
+        tone={LEVEL_BADGE_TONES[warning.level]}
+        icon={WARNING_KIND_ICONS[kind]}
+      />
+    </Touchable>
   );
 }
 
@@ -41,6 +71,7 @@ export function NoActiveAlertCard({ situation }: { situation: Situation }): Reac
   const { formatRelativeTime } = useFormatters();
   const { isLargeText } = useTheme();
   const styles = useStyles();
+  const { weatherLevel, forestFireLevel, warnings } = situation;
   return (
     <Card isPadded={false}>
       <View style={styles.status}>
@@ -57,8 +88,8 @@ export function NoActiveAlertCard({ situation }: { situation: Situation }): Reac
         </View>
       </View>
       <View style={styles.levels}>
-        <CurrentLevel kind="weather" level={situation.weatherLevel} />
-        <CurrentLevel kind="forestFire" level={situation.forestFireLevel} />
+        <CurrentLevel kind="weather" level={weatherLevel} warnings={warnings} />
+        <CurrentLevel kind="forestFire" level={forestFireLevel} warnings={warnings} />
       </View>
     </Card>
   );
@@ -80,5 +111,12 @@ const useStyles = createStyles(({ tones }) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  level: { minWidth: '50%', maxWidth: '100%', paddingRight: spacing.xs, gap: spacing.xs },
+  level: {
+    minWidth: '50%',
+    maxWidth: '100%',
+    minHeight: size.touchTarget,
+    paddingRight: spacing.xs,
+    gap: spacing.xs,
+  },
+  levelTitle: { flexDirection: 'row', alignItems: 'center' },
 }));

@@ -57,6 +57,18 @@ it('says that forest-fire danger is not permission to enter a forest', async () 
   expect(screen.getByText(/not permission to enter a forest/)).toBeOnTheScreen();
 });
 
+it('names no hazard when the whole bulletin is green', async () => {
+  await openWarning({ level: 'green' }, { level: 'green', hazard: 'wind' });
+
+  expect(screen.getByRole('heading', { name: 'Weather' })).toBeOnTheScreen();
+});
+
+it('names the green hazard while another one is in force', async () => {
+  await openWarning({ level: 'green' }, { level: 'orange', hazard: 'wind' });
+
+  expect(screen.getByRole('heading', { name: 'Rain and flooding' })).toBeOnTheScreen();
+});
+
 it('says when the warning has been withdrawn', async () => {
   const { server } = await openWarning({});
 

@@ -1,25 +1,73 @@
+import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import type { Warning } from '../../api/schema';
 import { AlertScreen } from '../../components/alerts/AlertScreen';
 import { MissingAlert } from '../../components/alerts/MissingAlert';
 import { WarningOutlook } from '../../components/alerts/WarningOutlook';
-import { AppText, Badge, BadgeRow, Card, Icon, Notice, Section } from '../../components/common';
+import {
+  AppText,
+  Badge,
+  BadgeRow,
+  Card,
+  Icon,
+  type IconName,
+  Notice,
+  Section,
+} from '../../components/common';
 import { useMunicipalityName } from '../../hooks/useMunicipality';
 import { useAlerts } from '../../hooks/useSituation';
+import type { Formatters } from '../../i18n/formatters';
 import { capitalizeText, joinLabels } from '../../i18n/formatText';
 import { getLevelLabel } from '../../i18n/labels';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { RootScreenProps } from '../../navigation/routes';
 import { getLevelRank, WARNING_LEVELS } from '../../services/rules/warnings';
-import { HAZARD_ICONS, spacing } from '../../theme';
+import { HAZARD_ICONS, spacing, WARNING_KIND_ICONS } from '../../theme';
+
+interface WarningSubject {
+  title: string;
+  icon: IconName;
+  validity: string;
+  articleId: string | null;
+}
+
+function describeHazard(
+  t: TFunction,
+  { formatTimePhrase }: Formatters,
+  warning: Warning,
+  isUpcoming: boolean,
+): WarningSubject {
+  return {
+    title: t(`vocabulary.hazard.${warning.hazard}`),
+    icon: HAZARD_ICONS[warning.hazard],
+    validity: capitalizeText(
+      joinLabels(
+        isUpcoming && formatTimePhrase('from', warning.validFrom),
+        formatTimePhrase('until', warning.validTo),
+      ),
+    ),
+    articleId: warning.articleId,
+  };
+}
+
+/** A green bulletin has one warning per hazard, and no single one's name or end describes it. */
+function describeGreenWeather(t: TFunction): WarningSubject {
+  return {
+    title: t('home.warningKind.weather'),
+    icon: WARNING_KIND_ICONS.weather,
+    validity: t('alerts.warning.now'),
+    articleId: null,
+  };
+}
 
 export function WarningDetailScreen({ route }: RootScreenProps<'WarningDetail'>): ReactElement {
   const { municipalityId, warningId } = route.params;
   const { t } = useTranslation();
-  const { formatTimePhrase } = useFormatters();
+  const formatters = useFormatters();
   const municipality = useMunicipalityName(municipalityId);
-  const { warnings, warningsInForce, upcomingWarnings } = useAlerts(municipalityId);
+  const { warnings, warningsInForce, upcomingWarnings, weatherLevel } = useAlerts(municipalityId);
   const warning = warnings.find(({ id }) => id === warningId);
   if (!warning) {
     return <MissingAlert key={warningId} municipalityId={municipalityId} />;
@@ -27,22 +75,19 @@ export function WarningDetailScreen({ route }: RootScreenProps<'WarningDetail'>)
 
   const { kind, level } = warning;
   const isUpcoming = upcomingWarnings.includes(warning);
-  const hazard = t(`vocabulary.hazard.${warning.hazard}`);
+  const isGreenWeather = kind === 'weather' && level === 'green' && weatherLevel === 'green';
+  const { title, icon, validity, articleId } = isGreenWeather
+    ? describeGreenWeather(t)
+    : describeHazard(t, formatters, warning, isUpcoming);
   const levelLabel = getLevelLabel(t, kind, level);
   const rank = t('common.rank', { rank: getLevelRank(level), total: WARNING_LEVELS.length });
-  const validity = capitalizeText(
-    joinLabels(
-      isUpcoming && formatTimePhrase('from', warning.validFrom),
-      formatTimePhrase('until', warning.validTo),
-    ),
-  );
   return (
     <AlertScreen
       key={warningId}
       municipalityId={municipalityId}
-      articleId={warning.articleId}
+      articleId={articleId}
       reflexPhase={warningsInForce.includes(warning) ? 'during' : 'before'}
-      shareTitle={[municipality, levelLabel, hazard].join(' · ')}
+      shareTitle={[municipality, levelLabel, title].join(' · ')}
       shareDetail={validity}
     >
       <BadgeRow>
@@ -52,11 +97,11 @@ export function WarningDetailScreen({ route }: RootScreenProps<'WarningDetail'>)
         )}
       </BadgeRow>
       <Card tone={level}>
-        <Icon name={HAZARD_ICONS[warning.hazard]} size="xl" tone={level} />
+        <Icon name={icon} size="xl" tone={level} />
         <View style={styles.texts}>
           <AppText variant="overline" tone={level}>{`${levelLabel} · ${rank}`}</AppText>
           <AppText role="heading" variant="title" tone={level}>
-            {hazard}
+            {title}
           </AppText>
           <AppText tone={level}>{validity}</AppText>
         </View>
@@ -73,7 +118,9 @@ export function WarningDetailScreen({ route }: RootScreenProps<'WarningDetail'>)
           {t('alerts.warning.source', { source: t(`vocabulary.warningSource.${warning.source}`) })}
         </AppText>
         <AppText variant="secondary">
-          {t('alerts.warning.issued', { time: formatTimePhrase('at', warning.issuedAt) })}
+          {t('alerts.warning.issued', {
+            time: formatters.formatTimePhrase('at', warning.issuedAt),
+          })}
         </AppText>
       </View>
     </AlertScreen>

@@ -26,6 +26,7 @@ export const alerts: typeof fr = {
   },
   warning: {
     upcoming: 'Upcoming',
+    now: 'Right now',
     outlook: 'Today and tomorrow',
     today: 'Today',
     tomorrow: 'Tomorrow',

@@ -24,6 +24,7 @@ export const alerts = {
   },
   warning: {
     upcoming: 'À venir',
+    now: 'En ce moment',
     outlook: 'Aujourd’hui et demain',
     today: 'Aujourd’hui',
     tomorrow: 'Demain',
