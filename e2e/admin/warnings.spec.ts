@@ -3,7 +3,9 @@ import { addDays, format, subDays } from 'date-fns';
 import { BERRE, PELISSANNE, SALON } from '../../dev/demo/municipalities';
 import { fetchSnapshot, publishWarning } from '../../dev/demo/staffActions';
 import { expect, test } from './support/fixtures';
+import { expectNotifications } from '../support/notifications';
 import { createForestBulletin, importForestBulletin, registerDevice } from '../support/testData';
+import { createVigilanceMap } from '../support/vigilanceMap';
 
 function formatEveningInput(dayOffset: number) {
   return format(addDays(new Date(), dayOffset), "yyyy-MM-dd'T18:00'");
@@ -118,6 +120,25 @@ test('a bulletin shows its changes and its recipients before it is imported', as
 
   await backOffice.submitDialog('Importer et alerter');
   await expect(backOffice.getTableRows()).toHaveText([/Danger élevé/, /Danger modéré/]);
+});
+
+test('a vigilance map imported by an admin notifies a phone', async ({
+  openBackOffice,
+  openPhone,
+}) => {
+  const phone = await openPhone({ systemLanguage: 'en', municipalityId: SALON.id });
+  const backOffice = await openBackOffice('warnings', { identifier: 'admin' });
+
+  await backOffice.clickButton('Importer un bulletin');
+  await backOffice.chooseFile(
+    createVigilanceMap([
+      [0, 'yellow'],
+      [4, 'orange'],
+    ]),
+  );
+  await backOffice.submitDialog('Importer et alerter');
+
+  await expectNotifications(phone, [/^Salon-de-Provence: Orange warning – Rain and flooding/]);
 });
 
 test('a file that is not a bulletin cannot be imported', async ({ openBackOffice }) => {

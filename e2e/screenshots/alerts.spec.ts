@@ -1,9 +1,11 @@
-import { addHours } from 'date-fns';
+import { addHours, subDays } from 'date-fns';
 
 import { BERRE } from '../../dev/demo/municipalities';
 import { publishEvent, publishWarning } from '../../dev/demo/staffActions';
 import { openNotification } from '../support/notifications';
 import { definePhoneScenario } from '../support/screenshots';
+import { importForestBulletin } from '../support/testData';
+import { importVigilanceMap } from '../support/vigilanceMap';
 
 const pressButton = ({ page }, name) => page.getByRole('button', { name }).click();
 
@@ -37,6 +39,32 @@ definePhoneScenario('Warning detail', async ({ staff, openPhone, captureScreen }
   await phone.setOnline(false);
   await phone.page.getByText(/Chargement impossible|Could not load/).waitFor();
   await captureScreen(phone, 'warning-error');
+});
+
+definePhoneScenario('Imported bulletins', async ({ server, openPhone, captureScreen }) => {
+  await importVigilanceMap(server, [
+    [0, 'green'],
+    [20, 'yellow'],
+    [24, 'orange'],
+  ]);
+  const phone = await openPhone({ municipalityId: BERRE.id });
+  await phone.page.getByRole('button', { name: /^(Météo|Weather),/ }).waitFor();
+  await captureScreen(phone, 'bulletin-green-home');
+
+  await pressButton(phone, /^(Météo|Weather),/);
+  await phone.page.getByRole('heading', { name: /^(Météo|Weather)$/ }).waitFor();
+  await captureScreen(phone, 'bulletin-green-detail');
+
+  await pressButton(phone, /^(Retour|Back)$/);
+  await importForestBulletin(server, subDays(new Date(), 1));
+  await importVigilanceMap(server, [
+    [0, 'yellow'],
+    [4, 'orange'],
+    [10, 'yellow'],
+    [14, 'green'],
+  ]);
+  await phone.page.getByRole('button', { name: /^(Vigilance jaune|Yellow warning)/ }).waitFor();
+  await captureScreen(phone, 'bulletin-warnings-home');
 });
 
 definePhoneScenario('In-app banner', async ({ staff, openPhone, captureScreen }) => {

@@ -3,6 +3,7 @@ import { publishInitialAlerts } from '../../dev/demo/scenarios';
 import { publishEvent, setCrisis, updateEvent } from '../../dev/demo/staffActions';
 import { test } from '../support/fixtures';
 import { saveScreenshot } from '../support/screenshots';
+import { importVigilanceMap } from '../support/vigilanceMap';
 
 const VARIANTS = [
   { lang: 'fr', colorScheme: 'light', width: 390 },
@@ -13,6 +14,10 @@ for (const { lang, colorScheme, width } of VARIANTS) {
   const variantName = `public-page-${lang}-${colorScheme}-${width}`;
 
   test(`public page (${variantName})`, async ({ page, server, staff }) => {
+    await importVigilanceMap(server, [
+      [0, 'green'],
+      [24, 'orange'],
+    ]);
     await publishInitialAlerts(server.url);
     await setCrisis(staff, SALON.id, { level: 'active', isExercise: true });
     const event = await publishEvent(staff, SALON);
