@@ -48,9 +48,10 @@ export class DeliverySimulation {
   constructor(
     private readonly server: TestServer,
     private readonly staff: StaffClient,
+    apiUrl = server.url,
   ) {
     this.platform = createFakePlatform({
-      apiUrl: server.url,
+      apiUrl,
       handleRequest: fetch,
       deviceState: {
         position: BERRE.position,

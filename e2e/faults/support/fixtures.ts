@@ -54,10 +54,10 @@ export const test = baseTest.extend<FaultFixtures>({
   replica: async ({ databaseProxy, startReplica }, use) =>
     use(await startReplica({ DATABASE_URL: databaseProxy.databaseUrl })),
 
-  startSimulation: async ({ staff }, use) => {
+  startSimulation: async ({ server, staff }, use) => {
     const simulations: DeliverySimulation[] = [];
     await use(async apiUrl => {
-      const simulation = new DeliverySimulation(apiUrl, staff);
+      const simulation = new DeliverySimulation(server, staff, apiUrl);
       simulations.push(simulation);
       await simulation.install();
       await waitForDeviceStream(apiUrl);
