@@ -13,6 +13,8 @@ import {
   pressControl,
 } from '../../../dev/testing/screenActions';
 
+jest.useFakeTimers();
+
 describe('session', () => {
   it('explains a wrong password and keeps the identifier', async () => {
     await renderSignIn();

@@ -9,6 +9,8 @@ import { enterText } from '../../../dev/testing/formActions';
 import { createProblemResponse } from '../../../dev/testing/responses';
 import { getHeading, pressButton, pressControl } from '../../../dev/testing/screenActions';
 
+jest.useFakeTimers();
+
 const REVIEW_PATH = '/staff/reports/{id}/review';
 
 async function openReview(overrides = {}) {

@@ -5,6 +5,8 @@ import { createReportingServer, submitReport } from '../../../dev/testing/report
 import { createProblemResponse } from '../../../dev/testing/responses';
 import { getButton, getHeading, pressButton } from '../../../dev/testing/screenActions';
 
+jest.useFakeTimers();
+
 let server, routes, phone;
 
 beforeEach(async () => {

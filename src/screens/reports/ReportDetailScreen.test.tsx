@@ -10,6 +10,8 @@ import {
   renderBerre,
 } from '../../../dev/testing/screenActions';
 
+jest.useFakeTimers();
+
 let phone;
 
 beforeEach(async () => {

@@ -10,6 +10,8 @@ import {
   pressControl,
 } from '../../../dev/testing/screenActions';
 
+jest.useFakeTimers();
+
 const EMERGENCY_NOTICE = /Call 112.*A report does not reach the emergency services/;
 const LOCATION_REFUSED = { locationMode: 'off', locationPermission: 'denied' };
 
