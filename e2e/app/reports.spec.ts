@@ -142,6 +142,34 @@ test('only the queue of the pin’s municipality gets the report', async ({
   expect(await fetchReports(staff, BERRE.id)).toEqual([]);
 });
 
+test('a pin dragged to another municipality sends the report there', async ({
+  staff,
+  openResident,
+}) => {
+  await setReporting(staff, SALON.id, true);
+  const resident = await openResident();
+  const { page } = resident.phone;
+  await resident.openReportForm();
+  await resident.chooseTheme();
+  const map = page.getByRole('group', { name: 'Map for placing the pin' });
+  const salonLabel = map.locator('[data-text="Salon-de-Provence"]');
+  await map.hover({ position: { x: 20, y: 20 } });
+  await page.mouse.wheel(0, 1000);
+  await expect(salonLabel).toBeInViewport();
+  const pin = map.getByTestId('map-pin');
+  const pinTip = await pin.evaluate(element => ({
+    x: element.clientWidth / 2,
+    y: element.clientHeight - 1,
+  }));
+
+  // The label is below the map's gesture layer, so it fails the actionability check.
+  await pin.dragTo(salonLabel, { sourcePosition: pinTip, force: true });
+  await resident.pressButton('Continue', 'Submit');
+
+  await resident.expectText('Sent — awaiting validation');
+  expect(await fetchReports(staff, SALON.id)).toHaveLength(1);
+});
+
 test('a report refused because reporting closed is sent on Retry', async ({
   staff,
   openResident,

@@ -42,7 +42,7 @@ export const reports: typeof fr = {
   },
   location: {
     title: 'Where is it?',
-    hint: 'Drag the pin or tap the map.',
+    hint: 'Tap the map, or hold and drag the pin.',
     approximateHint: 'Your position is approximate: check the pin.',
     missing: 'No location chosen',
     outside: 'Outside the covered area',

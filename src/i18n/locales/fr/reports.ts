@@ -40,7 +40,7 @@ export const reports = {
   },
   location: {
     title: 'Où est-ce ?',
-    hint: 'Déplacez le repère ou touchez la carte.',
+    hint: 'Touchez la carte, ou maintenez le repère pour le déplacer.',
     approximateHint: 'Votre position est approximative : vérifiez le repère.',
     missing: 'Aucun lieu choisi',
     outside: 'Hors de la zone couverte',
