@@ -25,7 +25,7 @@ export class FakeStaffRoutes {
   /** Newest first. */
   reports: StaffReport[] = [];
   readonly publishedEvents: Event[] = [];
-  preview: NotificationPreview = {
+  preview: Omit<NotificationPreview, 'isReplay'> = {
     willNotify: true,
     isMapped: true,
     deviceCount: 4812,
@@ -110,6 +110,10 @@ export class FakeStaffRoutes {
     this.server.addRoute('POST', '/staff/events/{id}/*', (_request, { id }) =>
       Response.json(buildEvent({ id })),
     );
-    this.server.addRoute('POST', '/staff/*/preview', () => Response.json(this.preview));
+    this.server.addRoute('POST', '/staff/*/preview', async request => {
+      const { id } = await request.clone().json();
+      const isReplay = this.publishedEvents.some(event => event.id === id);
+      return Response.json({ ...this.preview, isReplay });
+    });
   }
 }

@@ -106,18 +106,29 @@ test.describe('during a crisis', () => {
   test('an event whose response was lost is published once', async ({ staff, openAgent }) => {
     const agent = await openAgent();
     await agent.fillEvent();
-    await agent.phone.page.route(
-      `**/staff/municipalities/${BERRE.id}/events`,
-      route => route.fetch().then(() => route.abort()),
-      { times: 1 },
-    );
-    await agent.pressButton(SUBMIT_LABEL, 'Publish and alert');
-    await agent.expectText(/No answer from the server/);
+    await agent.publishWithLostResponse();
 
     await agent.pressButton('Publish and alert');
 
     await agent.expectText('Event published');
     expect((await fetchSnapshot(staff, BERRE.id)).events).toHaveLength(1);
+  });
+
+  test('a title edited after a lost response is published in an update', async ({
+    staff,
+    openAgent,
+  }) => {
+    const agent = await openAgent();
+    await agent.fillEvent();
+    await agent.publishWithLostResponse();
+    await agent.pressButton('Edit');
+    await agent.getControl('textbox', 'Title in French').fill('Fuite de chlore');
+
+    await agent.pressButton(SUBMIT_LABEL, 'Update this event', SUBMIT_LABEL, 'Publish');
+
+    await agent.expectText('Update published');
+    const [event] = (await fetchSnapshot(staff, BERRE.id)).events;
+    expect(event.updates[0].text.fr).toContain('Fuite de chlore');
   });
 
   test('a draft is published after an expired session and a kill', async ({

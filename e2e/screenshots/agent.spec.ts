@@ -1,10 +1,16 @@
 import { BERRE } from '../../dev/demo/municipalities';
 import { createOpenShelter, publishEvent, setCrisis } from '../../dev/demo/staffActions';
+import { LIMITS } from '../../src/services/rules/limits';
 import { fetchReports, reviewReport } from '../support/staffReports';
 import { expireSessions, SHELTER, submitReport } from '../support/testData';
 import { defineReportScenario, FLOOD_NOTE } from './reportScenario';
 
 const QUEUE_URL = '**/staff/municipalities/*/reports?*';
+const LONGEST_TITLE = ''.padEnd(LIMITS.titleLength, 'Fuite d’hydrocarbures sur la plateforme. ');
+const LONGEST_DESCRIPTION = ''.padEnd(
+  LIMITS.descriptionLength,
+  'Un nuage se déplace vers le sud. ',
+);
 
 defineReportScenario('agent sign-in and empty tabs', async ({ app, captureState }) => {
   const { agent, common } = app.texts;
@@ -55,6 +61,48 @@ defineReportScenario('agent review', async ({ app, server, staff, captureState }
   await app.phone.setOnline(false);
   await captureState('agent-queue-offline', common.offline);
 });
+
+defineReportScenario('agent review failures', async ({ app, server, captureState }) => {
+  const { agent, reports, vocabulary } = app.texts;
+  await app.submitPhotoReport(FLOOD_NOTE.padEnd(LIMITS.noteLength, ` ${FLOOD_NOTE}`));
+  await app.expectText(vocabulary.reportStatus.pending);
+  const { deleteReport } = await submitReport(server, { note: 'Le fossé déborde.' });
+  await app.phone.restartApp();
+  await app.signIn();
+  await app.pressButton(/Le fossé déborde/);
+  await deleteReport();
+  await captureState('agent-review-deleted', agent.review.deletedTitle);
+  await app.phone.page.route('**/reports/*/photo', route => route.abort());
+  await app.pressButton(app.texts.common.continue);
+  await captureState('agent-review-photo-failed', reports.photo.loadFailed);
+});
+
+defineReportScenario(
+  'agent longest event and lost response',
+  async ({ app, staff, captureState }) => {
+    const { agent, common } = app.texts;
+    await setCrisis(staff, BERRE.id, { level: 'active' });
+    await app.signIn();
+    await app.fillEvent();
+    await app.getControl('textbox', agent.editor.descriptionFr).fill(LONGEST_DESCRIPTION);
+    await app.getControl('textbox', agent.editor.titleFr).fill(LONGEST_TITLE);
+    await captureState('agent-editor-longest', agent.editor.descriptionFr);
+    await app.pressButton(agent.editor.submit);
+    await captureState('agent-editor-confirmation-longest', /^Berre.*Fuite d’hydrocarbures/);
+    await app.pressButton(agent.publication.edit);
+    await app.publishWithLostResponse();
+    await captureState('agent-editor-unreachable', agent.errors.unreachable);
+    await app.pressButton(agent.publication.edit, common.close, app.texts.reports.draft.keep);
+    await app.getControl('tab', new RegExp(agent.tabs.events)).click();
+    await captureState('agent-events-longest', agent.events.resumeDraft);
+    await app.pressButton(new RegExp(agent.events.resumeDraft));
+    await app.getControl('textbox', agent.editor.titleFr).fill('Fuite de chlore');
+    await app.pressButton(agent.editor.submit);
+    await captureState('agent-already-published', agent.alreadyPublished.title);
+    await app.pressButton(agent.alreadyPublished.update, agent.editor.submit);
+    await captureState('agent-event-update-too-long', /^\d+ \/ \d+$/);
+  },
+);
 
 defineReportScenario('agent event editor', async ({ app, server, staff, captureState }) => {
   const { agent, vocabulary } = app.texts;

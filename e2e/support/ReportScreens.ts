@@ -91,6 +91,18 @@ export class ReportScreens {
     await this.getControl('radio', option).click();
   }
 
+  /** Publishes the event in the editor. The server stores it, and the phone gets no response. */
+  async publishWithLostResponse(): Promise<void> {
+    const { agent } = this.texts;
+    await this.phone.page.route(
+      '**/staff/municipalities/*/events',
+      route => route.fetch().then(() => route.abort()),
+      { times: 1 },
+    );
+    await this.pressButton(agent.editor.submit, agent.publication.alert.notifyingConfirm);
+    await this.expectText(agent.errors.unreachable);
+  }
+
   /** Fills in a severity 4 gas leak. */
   async fillEvent(): Promise<void> {
     const { agent, vocabulary } = this.texts;

@@ -16,7 +16,7 @@ export const SHELTER = {
 async function sendDeviceRequest(url: string, request: RequestInit) {
   const response = await fetch(url, { method: 'PUT', ...request });
   if (!response.ok) {
-    throw new Error(`PUT ${url} answered ${response.status}: ${await response.text()}`);
+    throw new Error(`${url} answered ${response.status}: ${await response.text()}`);
   }
 }
 
@@ -52,7 +52,9 @@ export async function submitReport(
   for (const [name, value] of Object.entries(fields)) {
     body.set(name, typeof value === 'number' ? String(value) : value);
   }
-  await sendDeviceRequest(`${url}/reports/${randomUUID()}`, { headers, body });
+  const reportUrl = `${url}/reports/${randomUUID()}`;
+  await sendDeviceRequest(reportUrl, { headers, body });
+  return { deleteReport: () => sendDeviceRequest(reportUrl, { method: 'DELETE', headers }) };
 }
 
 export async function createContact(staff: StaffClient, label: string) {

@@ -1667,6 +1667,8 @@ export interface components {
       fr: components['schemas']['NotificationText'] | null;
       /** @description Whether the Map would show events: a crisis is active or a warning is in force. */
       isMapped: boolean;
+      /** @description An earlier request with the same `id` made this change, and sent any notification. */
+      isReplay: boolean;
       willNotify: boolean;
     };
     NotificationText: {

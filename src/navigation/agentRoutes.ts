@@ -15,8 +15,7 @@ type AgentStackParamList = {
   AgentHome: { tab: AgentTab; outcome?: AgentOutcome };
   Review: { reportId: string; outcome?: AgentOutcome };
   EventEditor: undefined;
-  /** `isReplay`: the draft holds edits made to an event that turned out to be published already. */
-  EventUpdate: { eventId: string; isReplay?: boolean };
+  EventUpdate: { eventId: string };
 };
 
 export type AgentScreenProps<Name extends keyof AgentStackParamList> = NativeStackScreenProps<

@@ -201,5 +201,8 @@ async fn build_event_preview(
         .get_entry(&outcome.event.municipality_id)?
         .municipality;
     let is_mapped = municipality.crisis_active || municipality.has_warning_in_force();
-    build_preview(state, &outcome.notifications, is_mapped).await
+    Ok(NotificationPreview {
+        is_replay: outcome.is_replay,
+        ..build_preview(state, &outcome.notifications, is_mapped).await?
+    })
 }

@@ -104,6 +104,7 @@ fn render_preview(
     };
     Ok(NotificationPreview {
         will_notify: true,
+        is_replay: false,
         is_mapped,
         device_count,
         channel: Some(content.channel),

@@ -49,6 +49,8 @@ pub struct NotificationText {
 #[serde(rename_all = "camelCase")]
 pub struct NotificationPreview {
     pub will_notify: bool,
+    /// An earlier request with the same `id` made this change, and sent any notification.
+    pub is_replay: bool,
     /// Whether the Map would show events: a crisis is active or a warning is in force.
     pub is_mapped: bool,
     pub device_count: u64,

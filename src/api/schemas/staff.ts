@@ -21,6 +21,7 @@ const notificationTextSchema = v.nullable(v.object({ title: v.string(), body: v.
 
 export const notificationPreviewSchema: Schema<NotificationPreview> = v.object({
   willNotify: v.boolean(),
+  isReplay: v.boolean(),
   isMapped: v.boolean(),
   deviceCount: v.number(),
   channel: v.nullable(v.picklist(NOTIFICATION_CHANNELS)),

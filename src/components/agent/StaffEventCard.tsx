@@ -4,7 +4,7 @@ import type { Event } from '../../api/schema';
 import { joinLabels } from '../../i18n/formatText';
 import { getSeverityLabel } from '../../i18n/labels';
 import { useFormatters } from '../../i18n/useFormatters';
-import { CATEGORY_ICONS, getSeverityTone } from '../../theme';
+import { CATEGORY_ICONS, getSeverityTone, useTheme } from '../../theme';
 import {
   AppText,
   Badge,
@@ -23,6 +23,7 @@ interface StaffEventCardProps {
 export function StaffEventCard({ event, onPress }: StaffEventCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatRelativeTime, localize } = useFormatters();
+  const { isLargeText } = useTheme();
   const isOpen = event.status === 'open';
   const title = localize(event.title);
   const instruction =
@@ -48,6 +49,7 @@ export function StaffEventCard({ event, onPress }: StaffEventCardProps): ReactEl
           time,
         )}
         title={title}
+        titleVariant={isLargeText ? 'secondaryStrong' : 'label'}
         subtitle={instruction || undefined}
         icon={CATEGORY_ICONS[event.category]}
         iconTone={isOpen ? event.category : 'neutral'}

@@ -12,6 +12,8 @@ import {
   pressControl,
 } from '../../../dev/testing/screenActions';
 
+jest.useFakeTimers();
+
 const SUBMIT_LABEL = 'Review before publishing';
 
 let server, staff, phone;
@@ -131,30 +133,10 @@ describe('publication', () => {
     await publishWithLostResponse();
 
     await restartApp(phone);
-    await pressButton(
-      'Settings',
-      /^Agent/,
-      /Continue the draft/,
-      SUBMIT_LABEL,
-      'Publish and alert',
-    );
+    await pressButton('Settings', /^Agent/, /Continue the draft/, SUBMIT_LABEL);
 
     expect(screen.getByText('Event published')).toBeVisible();
     expect(staff.publishedEvents).toHaveLength(1);
-  });
-
-  it('turns the edits made after a lost response into an update', async () => {
-    await fillEventForm();
-    await publishWithLostResponse();
-    await pressButton('Edit');
-    await enterText('Description in French', 'Le nuage atteint le port.');
-
-    await pressButton(SUBMIT_LABEL, 'Publish and alert');
-
-    expect(screen.getByText('This event was already published')).toBeVisible();
-    expect(screen.getByLabelText('Message in French')).toHaveDisplayValue(
-      'Le nuage atteint le port.',
-    );
   });
 
   it('returns to sign-in on a 401 and keeps the draft', async () => {
@@ -167,6 +149,52 @@ describe('publication', () => {
     await pressButton(/Continue the draft/);
 
     expect(screen.getByLabelText('Title in French')).toHaveDisplayValue('Fuite de gaz');
+  });
+});
+
+describe('a draft edited after a lost response', () => {
+  async function publishEditedDraft(label, text) {
+    await fillEventForm();
+    await publishWithLostResponse();
+    await pressButton('Edit');
+    await enterText(label, text);
+    await pressButton(SUBMIT_LABEL);
+  }
+
+  it.each([
+    ['Description in French', 'Le nuage atteint le port.', 'Le nuage atteint le port.'],
+    ['Title in French', 'Fuite de chlore', 'Fuite de chlore\nUn nuage se déplace.'],
+  ])('becomes an update that holds the edited "%s"', async (label, text, expectedMessage) => {
+    await publishEditedDraft(label, text);
+
+    await pressButton('Update this event');
+
+    expect(screen.getByLabelText('Message in French')).toHaveProp('value', expectedMessage);
+  });
+
+  it('can be published as another event', async () => {
+    await publishEditedDraft('Title in French', 'Fuite de chlore');
+
+    await pressButton('Make it another event', SUBMIT_LABEL, 'Publish and alert');
+
+    const titles = staff.publishedEvents.map(event => event.title.fr);
+    expect(titles).toEqual(['Fuite de gaz', 'Fuite de chlore']);
+  });
+
+  it('is kept when the agent leaves without choosing', async () => {
+    await publishEditedDraft('Title in French', 'Fuite de chlore');
+
+    await pressButton('Close', /Continue the draft/);
+
+    expect(screen.getByLabelText('Title in French')).toHaveDisplayValue('Fuite de chlore');
+  });
+
+  it('is removed once it has become an update', async () => {
+    await publishEditedDraft('Title in French', 'Fuite de chlore');
+
+    await pressButton('Update this event', 'Close', 'Keep for later');
+
+    expect(getButton(/^Continue the/)).toHaveAccessibleName(/Continue the update/);
   });
 });
 

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { Event } from '../../api/schema';
 import { eventCategorySchema } from '../../api/schemas/snapshot';
 import { postEvent, previewEvent } from '../../api/staffEvents';
 import { useAgentScope } from '../../components/agent/AgentScope';
@@ -28,6 +29,7 @@ import {
   eventDraftRemoved,
   updateDraftChanged,
 } from '../../store/slices/agentSlice';
+import { AlreadyPublishedPrompt } from './AlreadyPublishedPrompt';
 import { EnglishFields, InstructionField, RadiusField, SeverityField } from './EventFields';
 import { EventLocationField } from './EventLocationField';
 import { type Publication, PublicationForm } from './PublicationForm';
@@ -104,6 +106,7 @@ export function EventEditorScreen({ navigation }: AgentScreenProps<'EventEditor'
       store.getState().agent.eventDrafts[municipalityId] ??
       createEventDraft(createUuid(platform), alerts.isExercise),
   );
+  const [publishedEvent, setPublishedEvent] = useState<Event | null>(null);
   const form = useForm<EventDraft>({ defaultValues: initialDraft });
   useFormChanges(form, draft => store.dispatch(eventDraftChanged({ municipalityId, draft })));
 
@@ -114,18 +117,37 @@ export function EventEditorScreen({ navigation }: AgentScreenProps<'EventEditor'
       fetchPreview: client => previewEvent(client, municipalityId, request),
       publish: async client => {
         const { event, isReplay } = await postEvent(client, municipalityId, request);
-        store.dispatch(eventDraftRemoved(municipalityId));
         if (isReplay && !hasSameContent(event, request)) {
-          const updateDraft = convertToUpdateDraft(createUuid(platform), draft);
-          store.dispatch(updateDraftChanged({ eventId: event.id, draft: updateDraft }));
-          navigation.replace('EventUpdate', { eventId: event.id, isReplay });
+          setPublishedEvent(event);
         } else {
+          store.dispatch(eventDraftRemoved(municipalityId));
           navigation.popTo('AgentHome', { tab: 'events', outcome: 'published' });
         }
       },
     };
   }
 
+  function continueAsUpdate(event: Event): void {
+    const draft = convertToUpdateDraft(createUuid(platform), form.getValues(), event);
+    store.dispatch(updateDraftChanged({ eventId: event.id, draft }));
+    store.dispatch(eventDraftRemoved(municipalityId));
+    navigation.replace('EventUpdate', { eventId: event.id });
+  }
+
+  function continueAsNewEvent(): void {
+    form.setValue('id', createUuid(platform));
+    setPublishedEvent(null);
+  }
+
+  if (publishedEvent) {
+    return (
+      <AlreadyPublishedPrompt
+        event={publishedEvent}
+        onUpdate={() => continueAsUpdate(publishedEvent)}
+        onCreate={continueAsNewEvent}
+      />
+    );
+  }
   return (
     <PublicationForm
       form={form}

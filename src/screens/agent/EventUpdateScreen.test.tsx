@@ -7,6 +7,8 @@ import { applyChange } from '../../../dev/testing/renderApp';
 import { createHtmlResponse } from '../../../dev/testing/responses';
 import { getButton, pressButton, pressControl } from '../../../dev/testing/screenActions';
 
+jest.useFakeTimers();
+
 const SUBMIT_LABEL = 'Review before publishing';
 const UPDATES_PATH = '/staff/events/{id}/updates';
 
@@ -71,6 +73,17 @@ it('closes an event with no message', async () => {
   await pressButton(SUBMIT_LABEL, 'Close and notify');
 
   expect(await getRequestBodies('/staff/events/{id}/close')).toEqual([{}]);
+});
+
+it('requires the French message of a closure that has an English one', async () => {
+  await openEvent();
+  await pressControl('radio', 'Close the event');
+  await pressControl('switch', /Add English/);
+  await enterText('Message in English', 'The leak is sealed.');
+
+  await pressButton(SUBMIT_LABEL);
+
+  expect(screen.getByRole('alert')).toHaveTextContent('Say what has changed.');
 });
 
 it('says when a colleague closed the event', async () => {

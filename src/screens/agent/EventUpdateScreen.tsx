@@ -10,7 +10,7 @@ import {
 } from '../../api/staffEvents';
 import { useAgentScope } from '../../components/agent/AgentScope';
 import { StaffEventCard } from '../../components/agent/StaffEventCard';
-import { ErrorState, Header, Notice, Screen } from '../../components/common';
+import { ErrorState, Header, Screen } from '../../components/common';
 import { FormSegmentedField } from '../../components/forms/FormChoiceFields';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { useFormChanges } from '../../hooks/useFormChanges';
@@ -40,7 +40,12 @@ const ACTIONS = ['update', 'close'] as const;
 function UpdateFields({ event }: { event: Event }): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const isClosing = useWatch<UpdateDraft, 'action'>({ name: 'action' }) === 'close';
+  const [action, hasEnglish, textEn] = useWatch<UpdateDraft, ['action', 'hasEnglish', 'textEn']>({
+    name: ['action', 'hasEnglish', 'textEn'],
+  });
+  const isClosing = action === 'close';
+  // The API takes an English text only with its French one.
+  const isTextOptional = isClosing && (!hasEnglish || textEn.trim() === '');
   const { id: eventId, municipalityId } = event;
   return (
     <>
@@ -56,8 +61,8 @@ function UpdateFields({ event }: { event: Event }): ReactElement {
       <FormTextField<UpdateDraft>
         name="textFr"
         label={t('agent.update.textFr')}
-        labelSuffix={isClosing ? t('agent.update.optional') : undefined}
-        requiredMessage={isClosing ? undefined : t('agent.update.textRequired')}
+        labelSuffix={isTextOptional ? t('agent.update.optional') : undefined}
+        requiredMessage={isTextOptional ? undefined : t('agent.update.textRequired')}
         characterLimit={LIMITS.descriptionLength}
         multiline
       />
@@ -80,7 +85,7 @@ function UpdateFields({ event }: { event: Event }): ReactElement {
   );
 }
 
-function UpdateForm({ event, isReplay }: { event: Event; isReplay: boolean }): ReactElement {
+function UpdateForm({ event }: { event: Event }): ReactElement {
   const { t } = useTranslation();
   const { platform, store } = useRuntime();
   const navigation = useAgentNavigation();
@@ -139,22 +144,13 @@ function UpdateForm({ event, isReplay }: { event: Event; isReplay: boolean }): R
       createPublication={createPublication}
       onDiscard={() => store.dispatch(updateDraftRemoved(event.id))}
     >
-      {isReplay && (
-        <Notice
-          role="alert"
-          tone="warning"
-          icon="alert"
-          title={t('agent.update.replayTitle')}
-          message={t('agent.update.replayMessage')}
-        />
-      )}
       <UpdateFields event={event} />
     </PublicationForm>
   );
 }
 
 export function EventUpdateScreen({ route }: AgentScreenProps<'EventUpdate'>): ReactElement {
-  const { eventId, isReplay = false } = route.params;
+  const { eventId } = route.params;
   const { t } = useTranslation();
   const { municipalityId } = useAgentScope();
   const { openEvents, endedEvents } = useAlerts(municipalityId);
@@ -162,7 +158,7 @@ export function EventUpdateScreen({ route }: AgentScreenProps<'EventUpdate'>): R
   const event = [...openEvents, ...endedEvents].find(({ id }) => id === eventId);
 
   return event ? (
-    <UpdateForm event={event} isReplay={isReplay} />
+    <UpdateForm event={event} />
   ) : (
     <Screen header={<Header title={t('agent.update.title')} leading="close" />}>
       <ErrorState onRetry={() => void snapshots.refreshMunicipality(municipalityId)} />

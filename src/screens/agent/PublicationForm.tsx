@@ -58,7 +58,12 @@ export function PublicationForm<Draft extends EventDraft | UpdateDraft>({
     runAction(async () => {
       const publication = createPublication(draft);
       const preview = await agent.sendChange(municipalityId, publication.fetchPreview);
-      setConfirmation({ ...publication, preview, isExercise });
+      if (preview.isReplay) {
+        // A replay changes nothing, and its silent preview would hide that devices were notified.
+        await agent.sendChange(municipalityId, publication.publish);
+      } else {
+        setConfirmation({ ...publication, preview, isExercise });
+      }
     });
   }
 

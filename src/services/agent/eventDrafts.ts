@@ -76,11 +76,19 @@ export function createUpdateDraft(id: string): UpdateDraft {
   return { ...COMMON_DEFAULTS, id, action: 'update', textFr: '', textEn: '' };
 }
 
-/** Carries over the edits that were made to `draft` after its event had been published. */
-export function convertToUpdateDraft(id: string, draft: EventDraft): UpdateDraft {
+function prependEditedTitle(text: string, title: string, publishedTitle: string | null): string {
+  return title.trim() === publishedTitle ? text : `${title.trim()}\n${text}`.trim();
+}
+
+/**
+ * Converts the edits that were made to `draft` after it had been published as `event`. An update
+ * has no title, so an edited one becomes the first line of its text.
+ */
+export function convertToUpdateDraft(id: string, draft: EventDraft, event: Event): UpdateDraft {
   const { severity, instruction, radiusMeters, hasEnglish } = draft;
-  const texts = { textFr: draft.descriptionFr, textEn: draft.descriptionEn };
-  return { id, action: 'update', severity, instruction, radiusMeters, hasEnglish, ...texts };
+  const textFr = prependEditedTitle(draft.descriptionFr, draft.titleFr, event.title.fr);
+  const textEn = prependEditedTitle(draft.descriptionEn, draft.titleEn, event.title.en);
+  return { id, action: 'update', severity, instruction, radiusMeters, hasEnglish, textFr, textEn };
 }
 
 export function hasDraftText(draft: EventDraft | UpdateDraft | undefined): boolean {

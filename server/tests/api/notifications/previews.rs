@@ -25,6 +25,20 @@ async fn the_preview_of_an_event_is_the_text_that_devices_then_receive() {
 }
 
 #[tokio::test]
+async fn the_preview_of_a_published_event_is_marked_as_a_replay() {
+    let (_app, editor, _) = spawn_alert_fixture().await;
+    let request = build_event_request(json!({}));
+    editor
+        .post(EVENTS_PATH, request.clone())
+        .await
+        .assert_status(201);
+
+    let preview = fetch_preview(&editor, EVENTS_PATH, request).await;
+
+    assert_eq!(preview["isReplay"], true);
+}
+
+#[tokio::test]
 async fn a_preview_changes_nothing() {
     let (app, editor, _) = spawn_alert_fixture().await;
     let initial_response = editor.get(SNAPSHOT_PATH).await;
@@ -63,6 +77,7 @@ async fn an_editor_is_told_that_an_event_will_be_silent_and_unmapped() {
 
     let expected = json!({
         "willNotify": false,
+        "isReplay": false,
         "isMapped": false,
         "deviceCount": 0,
         "channel": null,

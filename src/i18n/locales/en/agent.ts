@@ -143,9 +143,15 @@ export const agent: typeof fr = {
     optional: '(optional)',
     textRequired: 'Say what has changed.',
     notAllowed: 'Outside a real crisis, only an editor can change this event.',
-    replayTitle: 'This event was already published',
-    replayMessage:
-      'Your first attempt went through, without your later changes. Publish them as an update.',
+  },
+  alreadyPublished: {
+    title: 'This event was already published',
+    message:
+      'An earlier attempt went through. Your draft is different, and has not been published.',
+    updateHint:
+      'An update keeps the published title, category, sheet and location. A changed title becomes the first line of its message.',
+    update: 'Update this event',
+    create: 'Make it another event',
   },
   publication: {
     devices_one: '{{formattedCount}} device',

@@ -143,14 +143,20 @@ export const agent = {
     optional: '(facultatif)',
     textRequired: 'Dites ce qui a changé.',
     notAllowed: 'Hors crise réelle, seul un éditeur peut modifier cet événement.',
-    replayTitle: 'Cet événement était déjà publié',
-    replayMessage:
-      'Votre premier envoi avait abouti, sans vos dernières modifications. Publiez-les comme une mise à jour.',
+  },
+  alreadyPublished: {
+    title: 'Cet événement était déjà publié',
+    message:
+      'Un envoi précédent avait abouti. Votre brouillon est différent et n’a pas été publié.',
+    updateHint:
+      'Une mise à jour conserve le titre, la catégorie, la fiche et le lieu publiés. Un titre modifié devient la première ligne du message.',
+    update: 'En faire une mise à jour',
+    create: 'En faire un autre événement',
   },
   publication: {
-    devices_one: '{{formattedCount}} appareil',
-    devices_many: '{{formattedCount}} d’appareils',
-    devices_other: '{{formattedCount}} appareils',
+    devices_one: '{{formattedCount}} appareil',
+    devices_many: '{{formattedCount}} d’appareils',
+    devices_other: '{{formattedCount}} appareils',
     alert: {
       notifyingTitle: 'Alerter {{devices}} ?',
       notifyingConfirm: 'Publier et alerter',
