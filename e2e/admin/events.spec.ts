@@ -5,6 +5,13 @@ import { expect, test } from './support/fixtures';
 import { draftGasLeak } from './support/steps';
 import { registerDevice } from '../support/testData';
 
+async function publishWithLostResponse(backOffice: BackOffice, path: string) {
+  await backOffice.page.route(path, route => route.fetch().then(() => route.abort()), { times: 1 });
+  await backOffice.clickButton('Voir l’aperçu');
+  await backOffice.clickButton(/^Publier/);
+  await expect(backOffice.getByRole('alert')).toContainText('Le serveur ne répond pas');
+}
+
 test.describe('a new event', () => {
   let backOffice: BackOffice;
 
@@ -70,19 +77,12 @@ test.describe('a new event', () => {
   });
 
   test('is published once when it is retried after a lost response', async ({ staff }) => {
-    await backOffice.page.route(
-      `/staff/municipalities/${BERRE.id}/events`,
-      route => route.fetch().then(() => route.abort()),
-      { times: 1 },
-    );
-    await backOffice.clickButton('Voir l’aperçu');
-    await backOffice.clickButton('Publier et alerter');
-    await expect(backOffice.getByRole('alert')).toContainText('Le serveur ne répond pas');
+    await publishWithLostResponse(backOffice, `/staff/municipalities/${BERRE.id}/events`);
 
     await backOffice.clickButton('Voir l’aperçu');
-    await backOffice.clickButton(/^Publier/);
 
-    await expect(backOffice.dialog).toBeHidden();
+    await expect(backOffice.dialog).toContainText('Votre premier envoi a abouti');
+    await backOffice.submitDialog('Terminé');
     expect((await fetchSnapshot(staff, BERRE.id)).events).toHaveLength(1);
   });
 });
@@ -123,6 +123,25 @@ test('an update does not undo a colleague’s concurrent instruction', async ({
   expect((await fetchSnapshot(staff, BERRE.id)).events).toMatchObject([
     { instruction: 'evacuate' },
   ]);
+});
+
+test('an update edited after a lost response can be published as a second one', async ({
+  staff,
+  openBackOffice,
+}) => {
+  const event = await publishEvent(staff, BERRE);
+  const backOffice = await openBackOffice('events');
+  await backOffice.clickButton('Mettre à jour');
+  await backOffice.fillFields({ 'Message (français)': 'Les secours arrivent.' });
+  await publishWithLostResponse(backOffice, `/staff/events/${event.id}/updates`);
+
+  await backOffice.fillFields({ 'Message (français)': 'Les secours sont sur place.' });
+  await backOffice.clickButton('Voir l’aperçu');
+  await backOffice.clickButton('Garder ma saisie');
+  await backOffice.clickButton('Voir l’aperçu');
+  await backOffice.submitDialog('Publier');
+
+  await expect(backOffice.getByRole('article')).toContainText(/sont sur place.*arrivent/);
 });
 
 test('a wording fix changes the title with no preview', async ({ staff, openBackOffice }) => {

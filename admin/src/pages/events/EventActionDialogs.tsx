@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner';
@@ -19,7 +19,6 @@ import { TextareaField } from '../../components/form/TextField';
 import { useFormatters } from '../../hooks/useFormatters';
 import { getBaseItem, type EditedItem } from '../../hooks/useItemEditor';
 import { toLocalizedValues, toOptionalText, type LocalizedValues } from '../../lib/formValues';
-import { createUuid } from '../../lib/uuid';
 import {
   InstructionField,
   parseRadius,
@@ -29,6 +28,7 @@ import {
   type ImpactValues,
   type WordingValues,
 } from './EventFields';
+import { usePublication } from './usePublication';
 
 interface EventDialogProps {
   edited: EditedItem<Event>;
@@ -46,8 +46,7 @@ function getChangedValue<Value>(value: Value, initialValue: Value): Value | unde
 export function UpdateEventDialog({ edited: { opened }, onClose }: EventDialogProps): ReactElement {
   const { t } = useTranslation();
   const { formatEventTitle } = useFormatters();
-  const confirmNotification = useConfirmNotification('eventUpdate');
-  const [id] = useState(createUuid);
+  const { id, confirmPublication } = usePublication('eventUpdate', onClose);
   const form = useForm<MessageValues & ImpactValues>({
     defaultValues: {
       updateText: toLocalizedValues(),
@@ -66,7 +65,7 @@ export function UpdateEventDialog({ edited: { opened }, onClose }: EventDialogPr
       instruction: getChangedValue(values.instruction || null, opened.instruction),
       radiusMeters: getChangedValue(parseRadius(values.radiusMeters), opened.radiusMeters),
     };
-    if (await confirmNotification(await previewEventUpdate(opened.id, request))) {
+    if (await confirmPublication(await previewEventUpdate(opened.id, request))) {
       await createEventUpdate(opened.id, request);
       toast.success(t('events.update.success'));
       onClose();

@@ -6,7 +6,6 @@ import type { CreateEventRequest, EventCategory } from '../../../../src/api/sche
 import { useContentQuery, useSharedContentQuery } from '../../api/content';
 import { createEvent, previewEvent } from '../../api/events';
 import { CRISIS_SYMBOLS } from '../../components/alerts/symbols';
-import { useConfirmNotification } from '../../components/alerts/useConfirmNotification';
 import { SegmentedField, SelectField } from '../../components/form/ChoiceFields';
 import { FormDialog } from '../../components/form/FormDialog';
 import {
@@ -22,7 +21,6 @@ import { useSituation } from '../../hooks/useSituation';
 import { getLanguage } from '../../i18n';
 import { getVocabularyOptions } from '../../i18n/vocabularyOptions';
 import { toLocalizedValues } from '../../lib/formValues';
-import { createUuid } from '../../lib/uuid';
 import {
   InstructionField,
   parseRadius,
@@ -32,6 +30,7 @@ import {
   type ImpactValues,
   type WordingValues,
 } from './EventFields';
+import { usePublication } from './usePublication';
 
 interface EventValues extends WordingValues, ImpactValues, PositionValues {
   category: EventCategory;
@@ -76,9 +75,7 @@ export function PublishEventDialog({ onClose }: { onClose: () => void }): ReactE
   const { localize } = useFormatters();
   const municipality = useMunicipality();
   const { isExercise } = useSituation();
-  const confirmNotification = useConfirmNotification('event');
-  // One id for every attempt, so that a retry after a lost response publishes nothing twice.
-  const [id] = useState(createUuid);
+  const { id, confirmPublication } = usePublication('event', onClose);
   const [expectedIsExercise, setExpectedIsExercise] = useState(isExercise);
   const form = useForm({ defaultValues: DEFAULT_VALUES });
   const radiusMeters = parseRadius(useWatch({ control: form.control, name: 'radiusMeters' }));
@@ -95,7 +92,7 @@ export function PublishEventDialog({ onClose }: { onClose: () => void }): ReactE
       instruction: values.instruction || null,
       articleId: values.articleId || null,
     };
-    if (await confirmNotification(await previewEvent(municipality.id, request))) {
+    if (await confirmPublication(await previewEvent(municipality.id, request))) {
       await createEvent(municipality.id, request);
       toast.success(t('events.published'));
       onClose();

@@ -90,6 +90,14 @@ export const eventsMessages: typeof fr = {
         confirm: 'End',
       },
     },
+    replay: {
+      title: 'Your first attempt went through',
+      event:
+        'The event is published, without any change that you made since. Update it on the Events page, or keep your text to publish a second event.',
+      eventUpdate:
+        'The update is published, without any change that you made since. Keep your text to publish a second update.',
+      keepDraft: 'Keep my text',
+    },
     silentReason: {
       event:
         'A minor event never notifies. Outside a crisis, only weather and technological events do.',

@@ -93,6 +93,14 @@ export const eventsMessages = {
         confirm: 'Terminer',
       },
     },
+    replay: {
+      title: 'Votre premier envoi a abouti',
+      event:
+        'L’événement est publié, sans les changements que vous auriez faits depuis. Mettez-le à jour dans la page Événements, ou gardez votre saisie pour en publier un second.',
+      eventUpdate:
+        'La mise à jour est publiée, sans les changements que vous auriez faits depuis. Gardez votre saisie pour en publier une seconde.',
+      keepDraft: 'Garder ma saisie',
+    },
     silentReason: {
       event:
         'Un événement mineur n’est jamais notifié. Hors crise, seuls les événements météo et technologiques le sont.',
