@@ -1,5 +1,7 @@
+import { useEffect } from 'react';
 import { shallowEqual } from 'react-redux';
 import type { Article, Contact, InfoItem, Risk, RiskTheme } from '../api/schema';
+import { logUnexpectedError } from '../services/logging';
 import {
   selectArticle,
   selectGeneralRisks,
@@ -7,6 +9,7 @@ import {
   selectSharedContent,
 } from '../store/contentSelectors';
 import type { RootState } from '../store/store';
+import { useRuntime } from './useRuntime';
 import { useAppSelector } from './useStore';
 
 export interface Content {
@@ -51,7 +54,17 @@ export function useArticle(
   articleId: string | null,
   municipalityId: string | null,
 ): Article | null {
-  return useAppSelector(state =>
+  const { content } = useRuntime();
+  const article = useAppSelector(state =>
     articleId === null ? null : selectArticle(state, articleId, municipalityId),
   );
+
+  // An alert can link to an article that was written after the last sync.
+  useEffect(() => {
+    if (articleId !== null && article === null) {
+      content.refreshContent(municipalityId).catch(logUnexpectedError);
+    }
+  }, [content, articleId, article, municipalityId]);
+
+  return article;
 }

@@ -1,6 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { BERRE, SALON } from '../../../dev/demo/municipalities';
-import { buildEvent, buildShelter, getTimeFromNow } from '../../../dev/testing/builders';
+import {
+  buildArticle,
+  buildEvent,
+  buildShelter,
+  getTimeFromNow,
+} from '../../../dev/testing/builders';
 import { FakeServer } from '../../../dev/testing/FakeServer';
 import { openAlert } from '../../../dev/testing/openAlert';
 import { applyChange } from '../../../dev/testing/renderApp';
@@ -102,6 +107,19 @@ it('opens the reflex sheet at "During"', async () => {
   );
 
   expect(screen.getByText(article.reflexDuring[0])).toBeOnTheScreen();
+});
+
+it('fetches a linked reflex sheet that was written after the last sync', async () => {
+  const event = buildEvent({ articleId: null });
+  const article = buildArticle();
+  const { server } = await openAlert({ events: [event] });
+  server.updateContent(BERRE.id, { articles: [article] });
+
+  await applyChange(() =>
+    server.updateSnapshot(BERRE.id, { events: [{ ...event, articleId: article.id }] }),
+  );
+
+  expect(screen.getByRole('button', { name: 'See the reflex sheet' })).toBeOnTheScreen();
 });
 
 it('shares the instruction with a link to the public page', async () => {
