@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useCurrentMunicipality } from '../../hooks/useMunicipality';
 import { usePermissions } from '../../hooks/usePermissions';
-import { useAppSelector } from '../../hooks/useStore';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { usePlatform } from '../../platform/PlatformContext';
 import { logUnexpectedError } from '../../services/logging';
+import { manualMunicipalityChanged } from '../../store/slices/settingsSlice';
 import { AppText, Notice, Section, SegmentedControl } from '../common';
 
 const LOCATION_MODES = ['off', 'foreground', 'background'] as const;
@@ -11,6 +13,8 @@ const LOCATION_MODES = ['off', 'foreground', 'background'] as const;
 export function LocationSettings(): ReactElement {
   const { t } = useTranslation();
   const { links } = usePlatform();
+  const dispatch = useAppDispatch();
+  const { source } = useCurrentMunicipality();
   const { locationMode, enableLocationMode } = usePermissions();
   const requestedMode = useAppSelector(state => state.settings.locationMode);
   return (
@@ -24,7 +28,18 @@ export function LocationSettings(): ReactElement {
         value={locationMode}
         onChange={mode => void enableLocationMode(mode).catch(logUnexpectedError)}
       />
-      <AppText variant="secondary">{t(`settings.location.description.${locationMode}`)}</AppText>
+      {locationMode !== 'off' && source === 'manual' ? (
+        <Notice
+          icon="pin"
+          message={t('settings.location.overridden')}
+          action={{
+            label: t('municipalities.followPosition'),
+            onPress: () => dispatch(manualMunicipalityChanged(null)),
+          }}
+        />
+      ) : (
+        <AppText variant="secondary">{t(`settings.location.description.${locationMode}`)}</AppText>
+      )}
       {requestedMode !== 'off' && requestedMode !== locationMode && (
         <Notice
           tone="warning"

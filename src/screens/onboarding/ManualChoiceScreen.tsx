@@ -37,7 +37,7 @@ export function ManualChoiceScreen({
             message={t(
               needsNotificationPrompt
                 ? 'onboarding.manualChoice.notificationsNext'
-                : 'onboarding.manualChoice.changeLater',
+                : 'onboarding.manualChoice.overridesPosition',
             )}
           />
         }

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { SALON } from '../../../dev/demo/municipalities';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { getHeading, pressButton, pressControl } from '../../../dev/testing/screenActions';
 import { DARK_COLORS } from '../../theme/colors';
@@ -50,6 +51,16 @@ it('shows the mode in effect when the background permission is refused', async (
 
   expect(screen.getByRole('radio', { name: 'While using' })).toBeChecked();
   expect(screen.getByText('The phone does not allow background location.')).toBeOnTheScreen();
+});
+
+it('offers to follow the position when a manual choice overrides it', async () => {
+  const { server } = await renderSettings({ position: SALON.position });
+  await pressControl('radio', 'Background');
+
+  await pressButton('Follow my position');
+
+  const [{ currentMunicipalityId }] = server.registrations.values();
+  expect(currentMunicipalityId).toBe(SALON.id);
 });
 
 it('applies a language at once', async () => {

@@ -36,6 +36,7 @@ export const onboarding: typeof fr = {
     outsideArea: 'You are outside the covered area',
     positionUnknown: 'Your position could not be found',
     notificationsNext: 'Then allow notifications to receive the municipality’s alerts.',
-    changeLater: 'Choose a municipality to start with. You can change it later.',
+    overridesPosition:
+      'You will get the alerts of the municipality you choose, wherever you are. “Follow my position”, on Home, undoes this choice.',
   },
 };

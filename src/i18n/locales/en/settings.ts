@@ -21,6 +21,7 @@ export const settings: typeof fr = {
       foreground: 'Vigie finds your municipality while the app is open.',
       background: 'Vigie finds your municipality even when it is closed.',
     },
+    overridden: 'Alerts follow the municipality you chose, not your position.',
     refused: {
       foreground: 'The phone does not let Vigie locate you.',
       background: 'The phone does not allow background location.',

@@ -35,6 +35,7 @@ export const onboarding = {
     positionUnknown: 'Votre position est introuvable',
     notificationsNext:
       'Acceptez ensuite les notifications pour recevoir les alertes de la commune.',
-    changeLater: 'Choisissez une commune pour commencer. Vous pourrez en changer.',
+    overridesPosition:
+      'Vous recevrez les alertes de la commune choisie, où que vous soyez. « Suivre ma position », sur l’accueil, annule ce choix.',
   },
 };

@@ -19,6 +19,7 @@ export const settings = {
       foreground: 'Vigie trouve votre commune quand l’app est ouverte.',
       background: 'Vigie trouve votre commune même app fermée.',
     },
+    overridden: 'Les alertes suivent la commune choisie, pas votre position.',
     refused: {
       foreground: 'Le téléphone n’autorise pas Vigie à vous localiser.',
       background: 'Le téléphone n’autorise pas la localisation en arrière-plan.',
