@@ -1,4 +1,4 @@
-import { BERRE, SALON } from '../../dev/demo/municipalities';
+import { BERRE, OUTSIDE_POSITION, SALON } from '../../dev/demo/municipalities';
 import { buildNotification } from '../../dev/testing/builders';
 import { launchPhone } from '../../dev/testing/TestPhone';
 import { flushPromises } from '../../dev/testing/time';
@@ -6,8 +6,6 @@ import { selectCurrentMunicipalityId } from '../store/selectors';
 import { manualMunicipalityChanged } from '../store/slices/settingsSlice';
 
 jest.useFakeTimers();
-
-const PARIS = { lat: 48.8566, lng: 2.3522 };
 
 const getCurrentId = phone => selectCurrentMunicipalityId(phone.getState());
 const launchInBerre = (locationMode, options) =>
@@ -38,7 +36,7 @@ describe('the current municipality', () => {
   it('stays the last one outside the territory, across a restart', async () => {
     const phone = await launchInBerre('foreground');
 
-    await phone.restart({ position: PARIS });
+    await phone.restart({ position: OUTSIDE_POSITION });
 
     expect(getCurrentId(phone)).toBe(BERRE.id);
   });

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { containsPoint, type Coordinates } from '../../../src/services/rules/geometry';
+import { OUTSIDE_POSITION } from '../../demo/municipalities';
 import type { FakeDeviceState, FakePermission } from '../../fakes/FakeDevice';
 import type { PreviewPlatform } from '../phone/createPreviewPlatform';
 import { MUNICIPALITIES } from '../territory';
@@ -10,7 +11,7 @@ const OUTSIDE_TERRITORY = 'Outside the territory';
 
 const POSITIONS = new Map<string, Coordinates | null>([
   [NO_POSITION, null],
-  [OUTSIDE_TERRITORY, { lat: 48.8566, lng: 2.3522 }],
+  [OUTSIDE_TERRITORY, OUTSIDE_POSITION],
   ...MUNICIPALITIES.map(({ name, position }) => [name, position] as const),
 ]);
 const POSITION_OPTIONS = Object.fromEntries([...POSITIONS.keys()].map(name => [name, name]));

@@ -28,6 +28,13 @@ iframe {
   border: 10px solid light-dark(#0f172a, #475569);
   border-radius: 52px;
 }
+/* While the panel fits beside the phone, scrolling it keeps the phone in view. */
+@media (min-width: 1140px) {
+  iframe {
+    position: sticky;
+    top: 16px;
+  }
+}
 aside {
   flex: 0 1 600px;
   columns: 270px;
