@@ -1,8 +1,9 @@
 import { checkDatabaseReachable } from '../server/database';
 import { runCommand, runScript } from './commands';
-import { checkRustInstalled, getChromiumPath } from './prerequisites';
+import { checkMinimumVersion, checkRustInstalled, getChromiumPath } from './prerequisites';
 
 runScript(async () => {
+  checkMinimumVersion('Node', process.versions.node);
   checkRustInstalled();
   getChromiumPath();
   await checkDatabaseReachable();

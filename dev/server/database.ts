@@ -2,7 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { userInfo } from 'node:os';
 import { Client, defaults, escapeIdentifier, type QueryResultRow } from 'pg';
 
+import { checkMinimumVersion } from '../scripts/prerequisites';
+
 export const DATABASE_URL = process.env.DATABASE_URL ?? 'postgres://localhost/vigie_dev';
+const DATABASE_URL_EXAMPLE = 'DATABASE_URL=postgres://USER:PASSWORD@HOST/vigie_dev';
 
 // Like the server, connect as the operating system's user when the URL names none.
 defaults.user = userInfo().username;
@@ -13,7 +16,7 @@ function getDatabaseUrl(databaseName: string): string {
   return url.toString();
 }
 
-function getDatabaseName(databaseUrl: string): string {
+export function getDatabaseName(databaseUrl: string): string {
   return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 }
 
@@ -35,16 +38,33 @@ function runMaintenanceQuery(statement: string, values?: unknown[]): Promise<Que
   return runQuery(getDatabaseUrl('postgres'), statement, values);
 }
 
-export async function checkDatabaseReachable(): Promise<void> {
+async function readServerProperties(): Promise<QueryResultRow | undefined> {
   try {
-    await runMaintenanceQuery('SELECT 1');
+    const [row] = await runMaintenanceQuery(
+      `SELECT current_setting('server_version') AS version, rolcreatedb OR rolsuper AS can_create
+       FROM pg_roles WHERE rolname = current_user`,
+    );
+    return row;
   } catch (error) {
     const { message, code } = error as NodeJS.ErrnoException;
+    // pg reports a missing password as a failure of the SASL exchange.
+    const cause = message.startsWith('SASL') ? 'it needs a password' : message || code;
+    const remedy = code === 'ECONNREFUSED' ? 'start it, or set' : 'set';
     throw new Error(
-      `PostgreSQL does not accept a connection (${message || code}): start it, or set ` +
-        'DATABASE_URL=postgres://USER:PASSWORD@HOST/vigie_dev for a role that may create databases.',
+      `PostgreSQL does not accept a connection (${cause}): ${remedy} ${DATABASE_URL_EXAMPLE}.`,
     );
   }
+}
+
+/** Also checks PostgreSQL's version, and that the role may create databases. */
+export async function checkDatabaseReachable(): Promise<void> {
+  const properties = await readServerProperties();
+  if (!properties?.can_create) {
+    throw new Error(
+      `The PostgreSQL role may not create databases: give it CREATEDB, or set ${DATABASE_URL_EXAMPLE}.`,
+    );
+  }
+  checkMinimumVersion('PostgreSQL', String(properties.version));
 }
 
 export async function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
