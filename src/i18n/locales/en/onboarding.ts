@@ -16,8 +16,8 @@ export const onboarding: typeof fr = {
       title: 'From town to town',
       subtitle: 'Vigie uses your location even when the app is closed',
     },
-    battery: { title: 'Light on battery', subtitle: 'Only large moves count' },
-    privacy: { title: 'Your position stays here', subtitle: 'Only the municipality is sent' },
+    battery: { title: 'Light on battery', subtitle: 'No continuous GPS tracking' },
+    privacy: { title: 'Your position stays private', subtitle: 'Only the municipality is sent' },
     allow: 'Allow in background',
   },
   notifications: {

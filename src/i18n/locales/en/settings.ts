@@ -19,7 +19,7 @@ export const settings: typeof fr = {
     description: {
       off: 'You choose the municipality yourself.',
       foreground: 'Vigie finds your municipality while the app is open.',
-      background: 'Vigie finds your municipality even when it is closed.',
+      background: 'Vigie finds your municipality even when the app is closed.',
     },
     overridden: 'Alerts follow the municipality you chose, not your position.',
     refused: {

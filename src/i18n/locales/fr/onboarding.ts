@@ -15,13 +15,13 @@ export const onboarding = {
       subtitle: 'Vigie utilise votre position même quand l’app est fermée',
     },
     battery: { title: 'Économe en batterie', subtitle: 'Seuls les grands déplacements comptent' },
-    privacy: { title: 'Votre position reste ici', subtitle: 'Seule la commune est transmise' },
+    privacy: { title: 'Votre position reste privée', subtitle: 'Seule la commune est transmise' },
     allow: 'Autoriser en arrière-plan',
   },
   notifications: {
     title: 'Soyez prévenu quand il faut agir',
     alerts: { title: 'Seulement l’essentiel', subtitle: 'Vigilances et alertes, à votre choix' },
-    delay: { title: 'App fermée, un délai', subtitle: 'Parfois 15 minutes ou plus' },
+    delay: { title: 'Un délai si l’app est fermée', subtitle: 'Parfois 15 minutes ou plus' },
     officialAlerts: {
       title: 'En plus des sirènes',
       subtitle: 'Vigie ne remplace ni les sirènes ni FR-Alert',

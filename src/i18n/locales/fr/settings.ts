@@ -17,7 +17,7 @@ export const settings = {
     description: {
       off: 'Vous choisissez vous-même la commune.',
       foreground: 'Vigie trouve votre commune quand l’app est ouverte.',
-      background: 'Vigie trouve votre commune même app fermée.',
+      background: 'Vigie trouve votre commune même quand l’app est fermée.',
     },
     overridden: 'Les alertes suivent la commune choisie, pas votre position.',
     refused: {
