@@ -19,6 +19,7 @@ const STORED_DATA = [
   { key: 'phone', icon: 'cellphone' },
   { key: 'server', icon: 'server-outline' },
   { key: 'reports', icon: 'clipboard-text-outline' },
+  { key: 'retention', icon: 'calendar-clock-outline' },
   { key: 'map', icon: 'map-outline' },
 ] as const;
 

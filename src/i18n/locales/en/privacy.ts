@@ -11,7 +11,7 @@ export const privacy: typeof fr = {
     position: {
       title: 'Your position',
       message:
-        'It is used on this phone to find the municipality and distances. It is never saved or sent, except as the place of a report.',
+        'It is used on this phone to find the municipality and distances. Only the municipality is saved and sent to the server, along with the place of any report that you make.',
     },
     phone: {
       title: 'On this phone',
@@ -20,12 +20,17 @@ export const privacy: typeof fr = {
     server: {
       title: 'On the server',
       message:
-        'A random identifier, your language, your municipalities and the alert types that you chose.',
+        'A random identifier, your language, your current and followed municipalities, your alert types, and the dates of the last contact and test. No history of your movements.',
     },
     reports: {
       title: 'Your reports',
       message:
-        'Their theme, place, note and photo. Once accepted they are public, without your identifier.',
+        'Their theme, place, time, note and photo. The municipality’s staff read them, and accepted ones are public. Your identifier is never shown.',
+    },
+    retention: {
+      title: 'For how long',
+      message:
+        'By default, the server deletes a report after 12 months, and your registration after 12 months without contact.',
     },
     map: {
       title: 'The map',
@@ -44,7 +49,7 @@ export const privacy: typeof fr = {
     action: 'Erase my data',
     title: 'Erase your data?',
     message:
-      'Your registration, your settings and your unreviewed reports will be deleted. Reviewed reports will no longer be linked to this phone.',
+      'Your registration, your settings and your unreviewed reports will be deleted. Reviewed reports are kept, but will no longer be linked to this phone.',
     consequence:
       'Vigie will start again with a new identifier. You will receive no alert until you set it up again.',
     confirm: 'Erase everything',

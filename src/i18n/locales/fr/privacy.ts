@@ -9,7 +9,7 @@ export const privacy = {
     position: {
       title: 'Votre position',
       message:
-        'Elle sert, sur ce téléphone, à trouver la commune et les distances. Elle n’est ni enregistrée ni envoyée, sauf comme lieu d’un signalement.',
+        'Elle sert, sur ce téléphone, à trouver la commune et les distances. Seule la commune est enregistrée et envoyée au serveur, ainsi que le lieu de vos signalements.',
     },
     phone: {
       title: 'Sur ce téléphone',
@@ -19,12 +19,17 @@ export const privacy = {
     server: {
       title: 'Sur le serveur',
       message:
-        'Un identifiant aléatoire, votre langue, vos communes et les types d’alerte choisis.',
+        'Un identifiant aléatoire, votre langue, votre commune actuelle et celles que vous suivez, vos types d’alerte, les dates du dernier contact et du dernier test. Aucun historique de vos déplacements.',
     },
     reports: {
       title: 'Vos signalements',
       message:
-        'Leur thème, leur lieu, leur note et leur photo. Une fois acceptés, ils sont publics, sans votre identifiant.',
+        'Leur thème, leur lieu, leur heure, leur note et leur photo. Les agents de la commune les lisent, et ceux qui sont acceptés sont publics. Votre identifiant n’est jamais affiché.',
+    },
+    retention: {
+      title: 'Combien de temps',
+      message:
+        'Par défaut, le serveur supprime un signalement après 12 mois, et votre inscription après 12 mois sans contact.',
     },
     map: {
       title: 'La carte',
@@ -43,7 +48,7 @@ export const privacy = {
     action: 'Effacer mes données',
     title: 'Effacer vos données ?',
     message:
-      'Votre inscription, vos réglages et vos signalements non traités seront supprimés. Les signalements déjà traités ne seront plus liés à ce téléphone.',
+      'Votre inscription, vos réglages et vos signalements non traités seront supprimés. Les signalements déjà traités sont conservés, mais ne seront plus liés à ce téléphone.',
     consequence:
       'Vigie repartira de zéro, avec un nouvel identifiant. Vous ne recevrez aucune alerte avant de l’avoir reconfigurée.',
     confirm: 'Tout effacer',
