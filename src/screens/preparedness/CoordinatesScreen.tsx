@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   AppText,
@@ -6,6 +6,7 @@ import {
   EmergencyCall,
   EmptyState,
   Header,
+  Notice,
   Screen,
   Skeleton,
   SkeletonGroup,
@@ -26,15 +27,24 @@ function CoordinatesBody(): ReactElement {
   const position = usePosition();
   const failure = useAppSelector(state => state.location.positionFailure);
   const [isRefreshing, refreshPosition] = usePendingAction(() => location.refreshPosition());
+  const [isPositionFresh, setIsPositionFresh] = useState(false);
 
-  // The watched position is only precise enough to find the municipality.
+  // The stored position can be hours old, because the watch stops in the background.
   useEffect(() => {
-    void location.refreshPosition();
+    void location.refreshPosition().then(() => setIsPositionFresh(true));
   }, [location, locationMode]);
 
   if (position) {
     return (
       <>
+        {!isPositionFresh && (
+          <Notice
+            tone="caution"
+            icon="history"
+            title={t('preparedness.coordinates.lastKnown')}
+            message={t('preparedness.coordinates.locating')}
+          />
+        )}
         <PositionReadout position={position} />
         <Button
           variant="text"

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { SALON } from '../../../dev/demo/municipalities';
-import { renderApp, restartApp } from '../../../dev/testing/renderApp';
+import { applyChange, renderApp, restartApp } from '../../../dev/testing/renderApp';
 import {
   getButton,
   getHeading,
@@ -57,6 +57,19 @@ describe('the coordinates', () => {
     expect(screen.getByText('43.64050°')).toBeOnTheScreen();
     expect(screen.getByText('Salon-de-Provence')).toBeOnTheScreen();
     expect(screen.getByText('Accurate to about 10 m')).toBeOnTheScreen();
+  });
+
+  it('are marked as the last known ones until a new position arrives', async () => {
+    const { location } = (await renderCoordinates({ initialUrl: null })).platform;
+    const result = await location.getCurrentPosition();
+    let resolvePosition;
+    location.getCurrentPosition = () => new Promise(resolve => (resolvePosition = resolve));
+    await pressButton(/^My coordinates/);
+    expect(screen.getByText('Last known position')).toBeOnTheScreen();
+
+    await applyChange(() => resolvePosition(result));
+
+    expect(screen.queryByText('Last known position')).toBeNull();
   });
 
   it('appear once location is turned on', async () => {

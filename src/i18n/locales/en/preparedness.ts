@@ -54,7 +54,8 @@ export const preparedness: typeof fr = {
       dam: {
         title: 'Dam break',
         pattern: '2 s on, 3 s off, for at least 2 min',
-        meaning: 'A foghorn, just below a dam. Go to the nearest high ground at once.',
+        meaning:
+          'A foghorn, just below a dam. Go to the nearest high ground at once. Its test lasts only 12 s.',
       },
     },
     frAlert: {
@@ -68,6 +69,7 @@ export const preparedness: typeof fr = {
     subtitle: 'To read to the emergency services',
     introduction: 'Read them to the emergency services, digit by digit. They work with no network.',
     locating: 'Finding your position…',
+    lastKnown: 'Last known position',
     north: 'Latitude north',
     south: 'Latitude south',
     east: 'Longitude east',

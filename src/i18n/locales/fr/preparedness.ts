@@ -53,7 +53,7 @@ export const preparedness = {
         title: 'Rupture de barrage',
         pattern: '2 s de son, 3 s de silence, au moins 2 min',
         meaning:
-          'Une corne de brume, juste en aval d’un barrage. Gagnez aussitôt le point haut le plus proche.',
+          'Une corne de brume, juste en aval d’un barrage. Gagnez aussitôt le point haut le plus proche. Son essai ne dure que 12 s.',
       },
     },
     frAlert: {
@@ -67,6 +67,7 @@ export const preparedness = {
     subtitle: 'À lire aux secours',
     introduction: 'Lisez-les aux secours, chiffre par chiffre. Elles s’affichent même sans réseau.',
     locating: 'Recherche de votre position…',
+    lastKnown: 'Dernière position connue',
     north: 'Latitude nord',
     south: 'Latitude sud',
     east: 'Longitude est',
