@@ -1,3 +1,4 @@
+import type { NotificationChannel } from '../../src/api/schema';
 import type { AppStateStatus } from '../../src/platform/appState';
 import type { ShareContent, SystemSettingsPage } from '../../src/platform/links';
 import { ListenerSet } from '../../src/platform/ListenerSet';
@@ -26,6 +27,7 @@ export interface FakeDeviceState extends FakePermissions {
   areBackgroundLocationUpdatesEnabled: boolean;
   /** With `pending`, the camera or the gallery stays open. */
   photoPickerOutcome: PhotoResult['status'] | 'pending';
+  blockedChannels: NotificationChannel[];
   displayedNotifications: LocalNotification[];
   /** Every call to `display`, oldest first. */
   notificationHistory: LocalNotification[];
@@ -50,6 +52,7 @@ const DEFAULT_STATE: FakeDeviceState = {
   areLocationServicesEnabled: true,
   areBackgroundLocationUpdatesEnabled: false,
   photoPickerOutcome: 'success',
+  blockedChannels: [],
   displayedNotifications: [],
   notificationHistory: [],
   notificationGroupTitle: null,

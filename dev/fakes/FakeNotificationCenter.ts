@@ -1,3 +1,4 @@
+import type { NotificationChannel } from '../../src/api/schema';
 import { ListenerSet } from '../../src/platform/ListenerSet';
 import type {
   LocalNotification,
@@ -26,14 +27,18 @@ export class FakeNotificationCenter implements NotificationCenter {
     return Promise.resolve();
   }
 
-  /** As on a phone, a notification is dropped when the permission is missing. */
+  getBlockedChannels(): Promise<NotificationChannel[]> {
+    return Promise.resolve(this.device.state.blockedChannels);
+  }
+
+  /** As on a phone, a notification is dropped without the permission or on a blocked channel. */
   display(notification: LocalNotification): Promise<void> {
     if (!this.hasChannels) {
       return Promise.reject(new Error('display was called before configureChannels.'));
     }
-    const { notificationPermission, displayedNotifications, notificationHistory } =
+    const { notificationPermission, blockedChannels, displayedNotifications, notificationHistory } =
       this.device.state;
-    if (notificationPermission === 'granted') {
+    if (notificationPermission === 'granted' && !blockedChannels.includes(notification.channel)) {
       const others = displayedNotifications.filter(({ id }) => id !== notification.id);
       this.device.update({
         displayedNotifications: [...others, notification],

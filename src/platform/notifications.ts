@@ -20,6 +20,8 @@ export interface NotificationCenter {
   requestPermission(): Promise<PermissionStatus>;
   /** Creates or renames the Android channels. Await it before the first `display`. */
   configureChannels(names: Record<NotificationChannel, string>): Promise<void>;
+  /** The Android channels that the user turned off. The permission stays `granted`. */
+  getBlockedChannels(): Promise<NotificationChannel[]>;
   display(notification: LocalNotification): Promise<void>;
   /** Groups the displayed notifications under `title`, until the last one is removed. */
   displayGroupSummary(title: string): Promise<void>;

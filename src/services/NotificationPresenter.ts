@@ -62,21 +62,21 @@ export class NotificationPresenter {
     const newIds = active.map(({ id }) => id).filter(id => !shownIds.has(id));
 
     // Display first, record second: a kill in between repeats an alert instead of losing it.
-    const isDisplayed = await this.updateSystemNotifications(active, newIds).catch(
+    const newBannerIds = await this.updateSystemNotifications(active, newIds).catch(
       (error: unknown) => {
         logUnexpectedError(error);
-        return false;
+        return newIds;
       },
     );
-    store.dispatch(notificationsShown({ active, newBannerIds: isDisplayed ? [] : newIds }));
+    store.dispatch(notificationsShown({ active, newBannerIds }));
     await flushStore('notifications').catch(logUnexpectedError);
   }
 
-  /** Resolves with false when the system does not allow notifications. */
+  /** Resolves with those of `newIds` that the system does not allow to be displayed. */
   private async updateSystemNotifications(
     active: readonly Notification[],
-    newIds: readonly string[],
-  ): Promise<boolean> {
+    newIds: string[],
+  ): Promise<string[]> {
     const center = this.context.platform.notifications;
     const state = this.context.store.getState();
     const displayedIds = await center.getDisplayedIds();
@@ -85,7 +85,7 @@ export class NotificationPresenter {
     const obsoleteIds = [...knownIds].filter(id => !active.some(item => item.id === id));
     await Promise.all(obsoleteIds.map(id => center.cancel(id)));
     if ((await center.getPermission()) !== 'granted') {
-      return false;
+      return newIds;
     }
 
     const t = getTranslator(selectLanguage(state));
@@ -103,6 +103,9 @@ export class NotificationPresenter {
     if (newIds.length > 1) {
       await center.displayGroupSummary(t('notifications.groupTitle'));
     }
-    return true;
+    const blockedChannels = await center.getBlockedChannels();
+    return active
+      .filter(({ id, channel }) => newIds.includes(id) && blockedChannels.includes(channel))
+      .map(({ id }) => id);
   }
 }

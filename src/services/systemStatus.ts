@@ -1,5 +1,6 @@
 import type { PermissionStatus } from '../platform/types';
 import {
+  blockedChannelsChanged,
   locationPermissionChanged,
   networkStatusChanged,
   notificationPermissionChanged,
@@ -16,6 +17,7 @@ export async function refreshSystemStatus({ platform, store }: ServiceContext): 
   await waitForAll([
     platform.location.getPermission().then(locationPermissionChanged).then(store.dispatch),
     platform.notifications.getPermission().then(notificationPermissionChanged).then(store.dispatch),
+    platform.notifications.getBlockedChannels().then(blockedChannelsChanged).then(store.dispatch),
   ]).catch(logUnexpectedError);
 }
 

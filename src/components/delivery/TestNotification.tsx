@@ -19,7 +19,9 @@ type TestStatus = 'idle' | 'pending' | keyof typeof RESULT_APPEARANCES;
 /** The test succeeds only when its notification comes back through the delivery path. */
 function useTestNotification(): [TestStatus, () => void] {
   const { delivery } = useRuntime();
-  const isDisplayAllowed = usePermissions().notificationPermission === 'granted';
+  const isChannelBlocked = useAppSelector(state => state.system.blockedChannels.includes('normal'));
+  const isDisplayAllowed =
+    usePermissions().notificationPermission === 'granted' && !isChannelBlocked;
   const [requestStatus, setRequestStatus] = useState<TestStatus>('idle');
   const [notificationId, setNotificationId] = useState<string | null>(null);
   const hasArrived = useAppSelector(state =>

@@ -29,11 +29,24 @@ export interface DeliveryCheck extends CheckResult {
 function useNotificationsCheck(): CheckResult {
   const { t } = useTranslation();
   const { notificationPermission, enableNotifications } = usePermissions();
-  if (notificationPermission === 'granted') {
-    return { status: 'ok', message: t('delivery.notifications.granted') };
+  const { links } = useRuntime().platform;
+  const blockedChannels = useAppSelector(state => state.system.blockedChannels);
+  if (notificationPermission !== 'granted') {
+    const fix = { label: t('delivery.notifications.fix'), onPress: enableNotifications };
+    return { status: 'failed', message: t('delivery.notifications.refused'), fix };
   }
-  const fix = { label: t('delivery.notifications.fix'), onPress: enableNotifications };
-  return { status: 'failed', message: t('delivery.notifications.refused'), fix };
+  if (blockedChannels.length > 0) {
+    const names = blockedChannels.map(channel => t(`notifications.channels.${channel}`));
+    return {
+      status: blockedChannels.every(channel => channel === 'quiet') ? 'limited' : 'failed',
+      message: t('delivery.notifications.blockedChannels', { names: names.join(', ') }),
+      fix: {
+        label: t('common.openSystemSettings'),
+        onPress: () => links.openSystemSettings('notifications'),
+      },
+    };
+  }
+  return { status: 'ok', message: t('delivery.notifications.granted') };
 }
 
 function useTopicsCheck(): CheckResult {

@@ -13,8 +13,8 @@ const queryBanner = () => screen.queryByTestId('notification-banner');
 const dismissBanner = () =>
   fireEvent.press(screen.getByRole('button', { name: 'Dismiss this message' }));
 
-async function receiveAlertInSettings(notificationPermission) {
-  const phone = await renderApp({ notificationPermission });
+async function receiveAlertInSettings(notificationPermission, blockedChannels = []) {
+  const phone = await renderApp({ notificationPermission, blockedChannels });
   fireEvent.press(screen.getByRole('button', { name: 'Settings' }));
   await applyChange(() => {
     phone.server.updateSnapshot(BERRE.id, { events: [event] });
@@ -29,6 +29,12 @@ describe('with notifications allowed', () => {
 
     expect(phone.getDisplayedNotifications()).toHaveLength(1);
     expect(queryBanner()).toBeNull();
+  });
+
+  it('shows a banner when the alert’s channel is turned off', async () => {
+    await receiveAlertInSettings('granted', [notification.channel]);
+
+    expect(queryBanner()).toBeOnTheScreen();
   });
 
   it('opens the event of a pressed notification', async () => {

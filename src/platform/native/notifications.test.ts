@@ -39,6 +39,15 @@ test('creates three channels of rising importance with the given names', async (
   ]);
 });
 
+test('lists the channels that the user turned off', async () => {
+  notifee.getChannels.mockResolvedValue([
+    { id: 'normal', blocked: false },
+    { id: 'urgent', blocked: true },
+  ]);
+
+  expect(await center.getBlockedChannels()).toEqual(['urgent']);
+});
+
 test('makes an urgent notification audible and time-sensitive', async () => {
   expect(await displayAlert()).toMatchObject({
     android: { channelId: 'urgent', groupAlertBehavior: AndroidGroupAlertBehavior.CHILDREN },

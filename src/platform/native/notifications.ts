@@ -119,6 +119,12 @@ export function createNotificationCenter(permissions: NotificationPermissions): 
       );
     },
 
+    async getBlockedChannels() {
+      const channels = await notifee.getChannels();
+      const blockedIds = channels.filter(({ blocked }) => blocked).map(({ id }) => id);
+      return ANDROID_CHANNELS.map(({ id }) => id).filter(id => blockedIds.includes(id));
+    },
+
     async display(notification) {
       const { id, title, body, data } = notification;
       postedIds.add(id);

@@ -44,6 +44,7 @@ it.each([
 
 it.each([
   [{ notificationPermission: 'blocked' }, 'Allow notifications', 'notifications'],
+  [{ blockedChannels: ['quiet'] }, 'Open phone settings', 'notifications'],
   [{ backgroundLocationPermission: 'blocked' }, 'Allow in background', 'app'],
   [{ areLocationServicesEnabled: false }, 'Open phone settings', 'locationServices'],
   [{ isLocationApproximate: true }, 'Open phone settings', 'app'],
@@ -53,6 +54,12 @@ it.each([
   await pressButton(fixLabel);
 
   expect(platform.device.state.openedSettingsPages).toEqual([expectedPage]);
+});
+
+it('is not ready while the urgent channel is turned off', async () => {
+  await openDeliveryCheck({ blockedChannels: ['urgent'] });
+
+  expect(screen.getByText('You could miss an alert')).toBeOnTheScreen();
 });
 
 it('reports an unreachable server, and recovers through its two fixes', async () => {
@@ -76,13 +83,16 @@ describe('the test notification', () => {
     expect(screen.getByText('Test received on this phone.')).toBeOnTheScreen();
   });
 
-  it('is only partly confirmed while notifications are refused', async () => {
-    await openDeliveryCheck({ notificationPermission: 'blocked' });
+  it.each([{ notificationPermission: 'blocked' }, { blockedChannels: ['normal'] }])(
+    'is only partly confirmed with %j',
+    async deviceState => {
+      await openDeliveryCheck(deviceState);
 
-    await pressButton('Send a test notification');
+      await pressButton('Send a test notification');
 
-    expect(screen.getByText(/^Test received, but only inside the app/)).toBeOnTheScreen();
-  });
+      expect(screen.getByText(/^Test received, but only inside the app/)).toBeOnTheScreen();
+    },
+  );
 
   it('is not confirmed when the stream does not deliver it', async () => {
     const { server } = await openDeliveryCheck();

@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { NotificationChannel } from '../../api/schema';
 import type { LocationPermission } from '../../platform/location';
 import type { PermissionStatus } from '../../platform/types';
 
@@ -8,6 +9,7 @@ interface SystemState {
   languages: string[];
   locationPermission: LocationPermission;
   notificationPermission: PermissionStatus;
+  blockedChannels: NotificationChannel[];
 }
 
 const initialState: SystemState = {
@@ -15,6 +17,7 @@ const initialState: SystemState = {
   languages: [],
   locationPermission: { foreground: 'denied', background: 'denied', isApproximate: false },
   notificationPermission: 'denied',
+  blockedChannels: [],
 };
 
 export const systemSlice = createSlice({
@@ -33,6 +36,9 @@ export const systemSlice = createSlice({
     notificationPermissionChanged(state, action: PayloadAction<PermissionStatus>) {
       state.notificationPermission = action.payload;
     },
+    blockedChannelsChanged(state, action: PayloadAction<NotificationChannel[]>) {
+      state.blockedChannels = action.payload;
+    },
   },
 });
 
@@ -41,4 +47,5 @@ export const {
   systemLanguagesChanged,
   locationPermissionChanged,
   notificationPermissionChanged,
+  blockedChannelsChanged,
 } = systemSlice.actions;

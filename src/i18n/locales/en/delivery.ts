@@ -12,6 +12,7 @@ export const delivery: typeof fr = {
     title: 'Notifications',
     granted: 'Allowed on this phone.',
     refused: 'Not allowed. Alerts appear only inside the app.',
+    blockedChannels: 'Turned off in the phone’s settings: {{names}}.',
     fix: 'Allow notifications',
   },
   topics: {

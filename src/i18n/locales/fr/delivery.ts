@@ -16,6 +16,7 @@ export const delivery = {
     title: 'Notifications',
     granted: 'Autorisées sur ce téléphone.',
     refused: 'Non autorisées. Les alertes ne s’affichent que dans l’app.',
+    blockedChannels: 'Désactivées dans les réglages du téléphone : {{names}}.',
     fix: 'Autoriser les notifications',
   },
   topics: {
