@@ -51,3 +51,9 @@ it('does not send a real evacuation to a shelter opened for an exercise', () => 
 
   expect(filterSheltersForEvent([buildShelter({ isExercise: true })], event)).toEqual([]);
 });
+
+it('does not send an exercise’s evacuation to a real shelter inside its zone', () => {
+  const event = buildEvent({ instruction: 'evacuate', radiusMeters: 1000, isExercise: true });
+
+  expect(filterSheltersForEvent(shelters, event)).toEqual([farShelter]);
+});

@@ -28,12 +28,17 @@ export function suggestShelters(
     );
 }
 
-/** The suggestions shown on `event`: only when it says to evacuate, and real ones for a real one. */
+/**
+ * The suggestions shown on `event`: only when it says to evacuate, real ones for a real event, and
+ * none inside its zone, even for an exercise.
+ */
 export function filterSheltersForEvent(suggestions: readonly Shelter[], event: Event): Shelter[] {
   const isEvacuation =
     event.instruction === 'evacuate' || event.instruction === 'prepareToEvacuate';
   if (event.status !== 'open' || !isEvacuation) {
     return [];
   }
-  return suggestions.filter(shelter => event.isExercise || !shelter.isExercise);
+  return suggestions
+    .filter(shelter => event.isExercise || !shelter.isExercise)
+    .filter(shelter => !isInsideZone(event, shelter));
 }
