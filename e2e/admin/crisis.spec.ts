@@ -1,5 +1,6 @@
 import { BERRE } from '../../dev/demo/municipalities';
-import { fetchSnapshot, publishEvent, setCrisis } from '../../dev/demo/staffActions';
+import { fetchSnapshot, publishEvent, setCrisis, setReporting } from '../../dev/demo/staffActions';
+import { submitReport } from '../support/testData';
 import { expect, test } from './support/fixtures';
 import { draftGasLeak } from './support/steps';
 
@@ -85,6 +86,20 @@ test.describe('during an exercise', () => {
 
     await expect(backOffice.getByRole('heading', 'Cellule de crise activée')).toBeVisible();
     await expect(backOffice.getByText('Aucun événement en cours')).toBeVisible();
+  });
+
+  test('a report is labelled in the table and on the map', async ({
+    server,
+    staff,
+    openBackOffice,
+  }) => {
+    await setReporting(staff, BERRE.id, true);
+    await submitReport(server, { note: 'Le fossé déborde.' });
+
+    const backOffice = await openBackOffice('reports');
+
+    await expect(backOffice.getTableRows()).toContainText('Exercice');
+    await expect(backOffice.getByRole('button', /^Exercice.*Le fossé déborde/)).toBeVisible();
   });
 
   test('a draft is not published as real once the exercise has ended', async ({

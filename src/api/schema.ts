@@ -1701,6 +1701,8 @@ export interface components {
       createdAt: string;
       /** Format: uuid */
       id: string;
+      /** @description True if received during an exercise, and absent otherwise. */
+      isExercise?: boolean;
       /** Format: double */
       lat: number;
       /** Format: double */

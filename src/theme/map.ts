@@ -16,7 +16,8 @@ export const DARK_MAP_COLORS: MapColors = {
   zoneFill: 'rgba(248, 113, 113, 0.22)',
 };
 
-export type MarkerVariant = EventCategory | 'exercise' | 'shelter' | 'exerciseShelter' | 'report';
+export type MarkerVariant =
+  EventCategory | 'exercise' | 'shelter' | 'exerciseShelter' | 'report' | 'exerciseReport';
 
 function createSolidTone(background: string): Tone {
   return { background, foreground: LIGHT_COLORS.onSolid };
@@ -32,6 +33,7 @@ export const MARKER_TONES: Record<MarkerVariant, Tone> = {
   shelter: LIGHT_TONES.confirm,
   exerciseShelter: LIGHT_TONES.exercise,
   report: { background: LIGHT_COLORS.surface, foreground: LIGHT_TONES.neutral.foreground },
+  exerciseReport: LIGHT_TONES.exercise,
 };
 
 export const MAP_SYMBOL_OUTLINE_COLOR = LIGHT_COLORS.onSolid;

@@ -12,6 +12,7 @@ CREATE TABLE report (
     photo_id uuid UNIQUE,
     status text NOT NULL DEFAULT 'pending' CHECK (status IN ('pending', 'accepted', 'rejected')),
     reject_reason text,
+    is_exercise boolean NOT NULL DEFAULT false,
     created_at timestamptz NOT NULL,
     received_at timestamptz NOT NULL,
     reviewed_at timestamptz,

@@ -11,7 +11,7 @@ use crate::error::AppResult;
 use crate::state::AppState;
 
 /// In French and in English.
-const HEADERS: [(&str, &str); 12] = [
+const HEADERS: [(&str, &str); 13] = [
     ("Identifiant", "Id"),
     ("Vu le", "Seen at"),
     ("Reçu le", "Received at"),
@@ -24,6 +24,7 @@ const HEADERS: [(&str, &str); 12] = [
     ("Motif du refus", "Rejection reason"),
     ("Traité le", "Reviewed at"),
     ("Traité par", "Reviewed by"),
+    ("Exercice", "Exercise"),
 ];
 
 pub async fn export_reports(
@@ -52,10 +53,8 @@ pub async fn export_reports(
 
 fn format_row(report: report::Model, lang: Lang, time_zone: Tz) -> [String; HEADERS.len()] {
     let format_time = |time| format_csv_time(time, time_zone);
-    let has_photo = match report.photo_id {
-        Some(_) => lang.select("Oui", "Yes"),
-        None => lang.select("Non", "No"),
-    };
+    let (yes, no) = (lang.select("Oui", "Yes"), lang.select("Non", "No"));
+    let format_boolean = |value| if value { yes } else { no }.to_owned();
     [
         report.id.to_string(),
         format_time(report.created_at),
@@ -64,10 +63,11 @@ fn format_row(report: report::Model, lang: Lang, time_zone: Tz) -> [String; HEAD
         format_csv_decimal(report.lat),
         format_csv_decimal(report.lng),
         report.note.unwrap_or_default(),
-        has_photo.to_owned(),
+        format_boolean(report.photo_id.is_some()),
         get_label(lang, Section::ReportStatus, report.status),
         report.reject_reason.unwrap_or_default(),
         report.reviewed_at.map(format_time).unwrap_or_default(),
         report.reviewed_by.unwrap_or_default(),
+        format_boolean(report.is_exercise),
     ]
 }

@@ -15,14 +15,17 @@ use crate::error::{AppError, AppResult};
 const PUBLIC_DURATION: TimeDelta = TimeDelta::hours(24);
 const MAX_PUBLIC_REPORTS: i64 = 200;
 
+/// An exercise's reports leave the snapshot when it ends, as its events and shelters close.
 const SELECT_PUBLIC_REPORTS: &str = "
-    SELECT newest.* FROM unnest($1::text[]) AS requested (id)
+    SELECT newest.* FROM municipality
     CROSS JOIN LATERAL (
         SELECT * FROM report
-        WHERE municipality_id = requested.id AND status = 'accepted' AND reviewed_at > $2
+        WHERE municipality_id = municipality.id AND status = 'accepted' AND reviewed_at > $2
+            AND (municipality.is_exercise OR NOT report.is_exercise)
         ORDER BY received_at DESC, id DESC
         LIMIT $3
     ) AS newest
+    WHERE municipality.id = ANY($1::text[])
     ORDER BY newest.received_at DESC, newest.id DESC";
 
 const SELECT_PENDING_SUMMARIES: &str = "

@@ -118,7 +118,7 @@ async fn apply_transition(
         municipality_id: Some(&municipality.id),
         action: transition.action,
         summary: format_summary(transition.french_label, transition.english_label, &subject),
-        is_exercise: municipality.is_exercise,
+        is_exercise: updated_report.is_exercise,
     };
     record_action(&transaction, record).await?;
 

@@ -5,6 +5,7 @@ use std::time::Duration;
 
 use chrono::{DateTime, Utc};
 use entity::reports::{report, report_tombstone};
+use entity::territory::municipality;
 use sea_orm::ActiveValue::Set;
 use sea_orm::{ActiveModelTrait, ConnectionTrait, DatabaseConnection, EntityTrait};
 use uuid::Uuid;
@@ -44,7 +45,7 @@ enum Precheck {
 
 struct NewReport {
     key: ReportKey,
-    municipality_id: String,
+    municipality: municipality::Model,
     form: ReportForm,
 }
 
@@ -89,12 +90,12 @@ async fn precheck_report(
         return Ok(Precheck::Replayed(report));
     }
     let form = form.validate()?;
-    let municipality_id = find_reporting_municipality_id(&transaction, &form).await?;
+    let municipality = find_reporting_municipality(&transaction, &form).await?;
     check_device_limit(&transaction, key.device_id).await?;
     transaction.rollback().await?;
     Ok(Precheck::New(NewReport {
         key,
-        municipality_id,
+        municipality,
         form,
     }))
 }
@@ -123,13 +124,14 @@ async fn insert_report(
 
     let row = report::ActiveModel {
         id: Set(key.report_id),
-        municipality_id: Set(new_report.municipality_id),
+        municipality_id: Set(new_report.municipality.id),
         device_id: Set(Some(key.device_id)),
         theme_id: Set(form.theme_id),
         lat: Set(form.lat),
         lng: Set(form.lng),
         note: Set(form.note),
         photo_id: Set(photo.as_ref().map(|photo| photo.id)),
+        is_exercise: Set(new_report.municipality.is_exercise),
         created_at: Set(form.created_at),
         received_at: Set(get_current_time()),
         ..Default::default()
@@ -162,23 +164,24 @@ async fn find_replayed_report(
     }
 }
 
-async fn find_reporting_municipality_id(
+async fn find_reporting_municipality(
     db: &impl ConnectionTrait,
     form: &ReportForm,
-) -> AppResult<String> {
+) -> AppResult<municipality::Model> {
     let Some(id) = find_municipality_id(db, form.lat, form.lng).await? else {
         return Err(AppError::new(
             ErrorCode::OutsideCoveredArea,
             "lat and lng are outside every municipality",
         ));
     };
-    if !find_municipality(db, &id).await?.reporting_enabled {
+    let municipality = find_municipality(db, &id).await?;
+    if !municipality.reporting_enabled {
         return Err(AppError::new(
             ErrorCode::ReportingDisabled,
             format!("reporting is disabled in municipality {id}"),
         ));
     }
-    Ok(id)
+    Ok(municipality)
 }
 
 async fn check_device_limit(db: &impl ConnectionTrait, device_id: Uuid) -> AppResult<()> {

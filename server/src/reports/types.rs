@@ -21,6 +21,9 @@ pub struct PublicReport {
     #[schema(required)]
     photo_url: Option<String>,
     created_at: DateTime<Utc>,
+    /// True if received during an exercise, and absent otherwise.
+    #[serde(skip_serializing_if = "std::ops::Not::not")]
+    is_exercise: bool,
 }
 
 impl From<report::Model> for PublicReport {
@@ -33,6 +36,7 @@ impl From<report::Model> for PublicReport {
             note: row.note,
             photo_url: row.photo_id.map(|_| format!("/reports/{}/photo", row.id)),
             created_at: row.created_at,
+            is_exercise: row.is_exercise,
         }
     }
 }

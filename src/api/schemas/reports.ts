@@ -21,6 +21,7 @@ export const reportContentEntries = {
 const storedReportEntries = {
   ...reportContentEntries,
   photoUrl: nullableStringSchema,
+  isExercise: v.optional(v.boolean()),
   status: v.picklist(['pending', 'accepted', 'rejected']),
   rejectReason: nullableStringSchema,
 };

@@ -96,6 +96,7 @@ const publicReportSchema: Schema<PublicReport> = v.object({
   note: nullableStringSchema,
   photoUrl: nullableStringSchema,
   createdAt: timestampSchema,
+  isExercise: v.optional(v.boolean()),
 });
 
 export const shelterSchema: Schema<Shelter> = v.object({

@@ -7,7 +7,7 @@ import { joinLabels } from '../../i18n/formatText';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useAgentNavigation } from '../../navigation/agentRoutes';
 import { createStyles, spacing } from '../../theme';
-import { AppText, Badge, type BadgeProps, Card } from '../common';
+import { AppText, Badge, type BadgeProps, Card, ExerciseBadge } from '../common';
 import { ReportThumbnail } from '../reports/ReportThumbnail';
 
 export function getNearbyBadge(t: TFunction, report: StaffReport): BadgeProps | null {
@@ -34,6 +34,7 @@ export const PendingReportCard = memo(function PendingReportCard({
   return (
     <Card
       aria-label={joinLabels(
+        report.isExercise && t('vocabulary.exercise'),
         title,
         time,
         note,
@@ -57,6 +58,7 @@ export const PendingReportCard = memo(function PendingReportCard({
             {note}
           </AppText>
         )}
+        {report.isExercise && <ExerciseBadge />}
         {nearbyBadge && <Badge {...nearbyBadge} />}
       </View>
     </Card>

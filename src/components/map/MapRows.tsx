@@ -89,7 +89,7 @@ function ReportRow({ value: report, onPress }: RowProps<PublicReport>): ReactEle
   return (
     <ListRow
       icon={MARKER_ICONS.report}
-      iconTone="neutral"
+      iconTone={report.isExercise ? 'exercise' : 'neutral'}
       title={getReportLabel(t, report)}
       subtitle={subtitle}
       onPress={onPress}

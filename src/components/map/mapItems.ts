@@ -53,7 +53,8 @@ export function getShelterLabel(t: TFunction, shelter: Shelter): string {
 }
 
 export function getReportLabel(t: TFunction, report: PublicReport): string {
-  return t('map.residentReport', { theme: t(`vocabulary.reportTheme.${report.themeId}`) });
+  const label = t('map.residentReport', { theme: t(`vocabulary.reportTheme.${report.themeId}`) });
+  return report.isExercise ? `${t('vocabulary.exercise')} · ${label}` : label;
 }
 
 function createItemMarkers(t: TFunction, lang: Lang, { type, value }: MapItem): MapMarker[] {
@@ -65,7 +66,7 @@ function createItemMarkers(t: TFunction, lang: Lang, { type, value }: MapItem): 
     case 'shelter':
       return [createMarker(getMarkerVariant(value), value, getShelterLabel(t, value))];
     case 'report':
-      return [createMarker('report', value, getReportLabel(t, value))];
+      return [createMarker(getMarkerVariant(value), value, getReportLabel(t, value))];
     case 'warning':
       return [];
   }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { Event, Shelter } from '../../api/schema';
+import type { Event, PublicReport, Shelter } from '../../api/schema';
 import type { MapMarker, MapZone } from '../../platform/map';
 import type { Coordinates, Zone } from '../../services/rules/geometry';
 import { CATEGORY_ICONS, createStyles, EXERCISE_ICON, radius, size } from '../../theme';
@@ -13,13 +13,15 @@ export const MARKER_ICONS: Record<MarkerVariant, IconName> = {
   shelter: 'home-group',
   exerciseShelter: 'home-group',
   report: 'eye',
+  exerciseReport: 'eye',
 };
 
 /** The frame leaves room for the shadow, and makes the marker a full touch target. */
 function MarkerView({ variant }: { variant: MarkerVariant }): ReactElement {
   const styles = useStyles();
   const { background, foreground } = MARKER_TONES[variant];
-  const side = variant === 'report' ? mapSize.reportMarker : mapSize.marker;
+  const isReport = variant === 'report' || variant === 'exerciseReport';
+  const side = isReport ? mapSize.reportMarker : mapSize.marker;
   return (
     <View style={styles.frame}>
       <View style={[styles.disc, { width: side, height: side, backgroundColor: background }]}>
@@ -38,10 +40,13 @@ export function createMarker(
   return { id, coordinates: { lat, lng }, accessibilityLabel, view, appearanceKey: variant };
 }
 
-/** An exercise has a marker of its own, so that it never looks like a real event or shelter. */
-export function getMarkerVariant(item: Event | Shelter): MarkerVariant {
+/** An exercise has its own markers, so that none of its items looks real. */
+export function getMarkerVariant(item: Event | Shelter | PublicReport): MarkerVariant {
   if ('category' in item) {
     return item.isExercise ? 'exercise' : item.category;
+  }
+  if ('themeId' in item) {
+    return item.isExercise ? 'exerciseReport' : 'report';
   }
   return item.isExercise ? 'exerciseShelter' : 'shelter';
 }

@@ -29,7 +29,8 @@ export function CreateEventButton({ report }: { report: StaffReport }): ReactEle
     navigation.navigate('EventEditor');
   }
 
-  if (!canPublishEvents(role, alerts)) {
+  const isFromEndedExercise = report.isExercise && !alerts.isExercise;
+  if (isFromEndedExercise || !canPublishEvents(role, alerts)) {
     return null;
   }
   return (

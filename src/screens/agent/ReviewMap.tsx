@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { StaffReport } from '../../api/schema';
 import { Card } from '../../components/common';
+import { getEventLabel } from '../../components/map/mapItems';
 import { createMarker, getMarkerVariant } from '../../components/map/markers';
 import { ThemedMap } from '../../components/map/ThemedMap';
 import { useBoundary } from '../../hooks/useMunicipality';
@@ -15,15 +16,25 @@ import { size } from '../../theme';
 /** The report's pin among the open events and accepted reports, so that a duplicate stands out. */
 export function ReviewMap({ report }: { report: StaffReport }): ReactElement | null {
   const { t } = useTranslation();
-  const { localize } = useFormatters();
+  const { lang } = useFormatters();
   const { openEvents, reports } = useAlerts(report.municipalityId);
   const boundary = useBoundary(report.municipalityId);
   const bounds = useMemo(() => boundary && getGeometryBounds(boundary), [boundary]);
   const markers = [
     ...reports.map(accepted =>
-      createMarker('report', accepted, joinLabels(t('agent.review.acceptedMarker'), accepted.note)),
+      createMarker(
+        getMarkerVariant(accepted),
+        accepted,
+        joinLabels(
+          accepted.isExercise && t('vocabulary.exercise'),
+          t('agent.review.acceptedMarker'),
+          accepted.note,
+        ),
+      ),
     ),
-    ...openEvents.map(event => createMarker(getMarkerVariant(event), event, localize(event.title))),
+    ...openEvents.map(event =>
+      createMarker(getMarkerVariant(event), event, getEventLabel(t, lang, event)),
+    ),
   ];
 
   return (

@@ -15,6 +15,7 @@ import {
   Screen,
   SkeletonList,
 } from '../../components/common';
+import { ExerciseReportNotice } from '../../components/reports/ExerciseReportNotice';
 import { ReportPhoto } from '../../components/reports/ReportPhoto';
 import { ReportSummary } from '../../components/reports/ReportSummary';
 import { useAppSelector } from '../../hooks/useStore';
@@ -42,6 +43,7 @@ function ReviewDetails({ report }: { report: StaffReport }): ReactElement {
           message={report.rejectReason ?? undefined}
         />
       )}
+      {report.isExercise && <ExerciseReportNotice />}
       {report.photoUrl !== null && <ReportPhoto access="staff" path={report.photoUrl} />}
       <ReportSummary
         report={report}
@@ -53,7 +55,7 @@ function ReviewDetails({ report }: { report: StaffReport }): ReactElement {
         {nearbyBadge && <Badge {...nearbyBadge} />}
       </ReportSummary>
       <ReviewMap report={report} />
-      {report.status === 'pending' && (
+      {report.status === 'pending' && !report.isExercise && (
         <AppText variant="caption">{t('agent.review.publicHint')}</AppText>
       )}
       <CreateEventButton report={report} />

@@ -11,7 +11,9 @@ import {
   Screen,
   SkeletonList,
 } from '../../components/common';
+import { getMarkerVariant } from '../../components/map/markers';
 import { StaticMap } from '../../components/map/StaticMap';
+import { ExerciseReportNotice } from '../../components/reports/ExerciseReportNotice';
 import { ReportPhoto } from '../../components/reports/ReportPhoto';
 import { ReportSummary } from '../../components/reports/ReportSummary';
 import { useRuntime } from '../../hooks/useRuntime';
@@ -31,6 +33,7 @@ function ReportDetails({ report, municipalityId }: ReportDetailsProps): ReactEle
   const position = usePosition();
   return (
     <>
+      {report.isExercise && <ExerciseReportNotice />}
       <Notice
         tone="neutral"
         icon="eye"
@@ -45,7 +48,7 @@ function ReportDetails({ report, municipalityId }: ReportDetailsProps): ReactEle
       <StaticMap
         municipalityId={municipalityId}
         center={report}
-        markerVariant="report"
+        markerVariant={getMarkerVariant(report)}
         userPosition={position}
         label={t('reports.detail.mapLabel')}
       />

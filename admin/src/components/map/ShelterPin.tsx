@@ -12,7 +12,7 @@ export function ShelterPin({ shelter }: { shelter: Shelter }): ReactElement {
     <Pin
       position={shelter}
       icon={mdiHomeGroup}
-      tone={SHELTER_TONES[shelter.status]}
+      tone={shelter.isExercise ? 'exercise' : SHELTER_TONES[shelter.status]}
       label={shelter.isExercise ? t('common.exerciseText', { text }) : text}
     />
   );

@@ -2,6 +2,7 @@ import { mdiCheck, mdiClockOutline, mdiClose, mdiLayersOutline } from '@mdi/js';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ReportStatus, StaffReport } from '../../../../src/api/schema';
+import { ExerciseBadge } from '../../components/alerts/Badges';
 import type { TileSymbol } from '../../components/alerts/symbols';
 import { Badge } from '../../components/ui/Badge';
 
@@ -15,6 +16,7 @@ export function ReportBadges({ report }: { report: StaffReport }): ReactElement 
   const { t } = useTranslation();
   return (
     <>
+      {report.isExercise && <ExerciseBadge />}
       <Badge {...STATUS_SYMBOLS[report.status]}>
         {t(`vocabulary.reportStatus.${report.status}`)}
       </Badge>

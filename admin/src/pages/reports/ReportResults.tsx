@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StaffReport } from '../../../../src/api/schema';
 import { getThemeSymbol } from '../../components/alerts/symbols';
-import { Pin } from '../../components/map/Markers';
 import { MunicipalityMap } from '../../components/map/MunicipalityMap';
+import { ReportPin } from '../../components/map/ReportPin';
 import { Button } from '../../components/ui/Button';
 import { ACTIONS_COLUMN_ID, DataTable } from '../../components/ui/DataTable';
 import { ItemSummary } from '../../components/ui/ItemSummary';
@@ -57,13 +57,10 @@ export function ReportResults({ reports, onOpen }: ReportResultsProps): ReactEle
       <DataTable label={t('navigation.reports')} rows={reports} columns={columns} />
       <MunicipalityMap className="h-96 xl:sticky xl:top-12 xl:h-128">
         {reports.map(report => (
-          <Pin
+          <ReportPin
             key={report.id}
-            position={report}
+            report={report}
             {...getThemeSymbol(report.themeId)}
-            label={t('reports.marker', {
-              text: report.note ?? t(`vocabulary.reportTheme.${report.themeId}`),
-            })}
             onClick={() => onOpen(report)}
           />
         ))}

@@ -1,16 +1,15 @@
 import { mdiEye } from '@mdi/js';
 import { Fragment, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useNavigate } from 'react-router';
-import { getCategorySymbol } from '../../components/alerts/symbols';
+import { CRISIS_SYMBOLS, getCategorySymbol } from '../../components/alerts/symbols';
 import { Pin, ZoneCircle } from '../../components/map/Markers';
 import { MunicipalityMap } from '../../components/map/MunicipalityMap';
+import { ReportPin } from '../../components/map/ReportPin';
 import { ShelterPin } from '../../components/map/ShelterPin';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSituation } from '../../hooks/useSituation';
 
 export function SituationMap(): ReactElement {
-  const { t } = useTranslation();
   const { formatEventTitle } = useFormatters();
   const navigate = useNavigate();
   const { openEvents, reports, shelters } = useSituation();
@@ -18,14 +17,7 @@ export function SituationMap(): ReactElement {
   return (
     <MunicipalityMap className="min-h-80 md:max-h-192 md:min-h-141" marginRatio={0.25}>
       {reports.map(report => (
-        <Pin
-          key={report.id}
-          position={report}
-          icon={mdiEye}
-          label={t('reports.marker', {
-            text: report.note ?? t(`vocabulary.reportTheme.${report.themeId}`),
-          })}
-        />
+        <ReportPin key={report.id} report={report} icon={mdiEye} />
       ))}
       {shelters
         .filter(shelter => shelter.status !== 'closed')
@@ -39,7 +31,7 @@ export function SituationMap(): ReactElement {
           )}
           <Pin
             position={event}
-            {...getCategorySymbol(event.category)}
+            {...(event.isExercise ? CRISIS_SYMBOLS.exercise : getCategorySymbol(event.category))}
             label={formatEventTitle(event)}
             onClick={() => void navigate(`events#${event.id}`)}
           />

@@ -1,4 +1,5 @@
 mod deletion;
+mod exercises;
 mod faults;
 mod limits;
 mod photos;

@@ -136,7 +136,7 @@ async fn the_export_has_local_times_decimal_commas_and_no_formula() {
     assert_eq!(
         lines[1..],
         [format!(
-            "{id};{times};Naturel;43,55;5,05;'=1+1;Non;À valider;;;"
+            "{id};{times};Naturel;43,55;5,05;'=1+1;Non;À valider;;;;Non"
         )]
     );
 }

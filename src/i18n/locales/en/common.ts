@@ -28,5 +28,9 @@ export const common: typeof fr = {
     lifeInDanger: 'A life in danger? Call 112.',
     dialManually: 'This device cannot make calls. Dial {{number}} on a phone.',
   },
+  exerciseReport: {
+    title: 'Received during an exercise',
+    message: 'It may be fictional. The map shows it only while the exercise lasts.',
+  },
   tabs: { home: 'Home', map: 'Map', info: 'Info', contacts: 'Contacts' },
 };

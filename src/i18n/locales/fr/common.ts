@@ -26,5 +26,9 @@ export const common = {
     lifeInDanger: 'Une vie en danger ? Appelez le 112.',
     dialManually: 'Cet appareil ne peut pas appeler. Composez le {{number}} sur un téléphone.',
   },
+  exerciseReport: {
+    title: 'Reçu pendant un exercice',
+    message: 'Il peut être fictif. La carte ne l’affiche que pendant l’exercice.',
+  },
   tabs: { home: 'Accueil', map: 'Carte', info: 'Infos', contacts: 'Contacts' },
 };
