@@ -42,7 +42,11 @@ function EventRow({ value: event, onPress }: RowProps<Event>): ReactElement {
       subtitle={subtitle}
       badge={
         isOpen
-          ? { label: getSeverityLabel(t, event.severity), tone: getSeverityTone(event.severity) }
+          ? {
+              label: getSeverityLabel(t, event.severity),
+              tone: getSeverityTone(event.severity),
+              icon: 'alert',
+            }
           : { label: t('alerts.event.status.closed') }
       }
       trailing={null}

@@ -11,7 +11,7 @@ export const preparedness: typeof fr = {
     reminder: 'Once a year, check the expiry dates and the batteries.',
     items: {
       water: { title: 'Drinking water', hint: 'Bottled, for the whole household' },
-      food: { title: 'Food', hint: 'That keeps and needs no cooking' },
+      food: { title: 'Food', hint: 'Long-life and ready to eat' },
       medicines: { title: 'Medicines', hint: 'Your current treatments' },
       firstAid: { title: 'First aid kit', hint: 'Dressings, antiseptic' },
       radio: { title: 'Battery radio', hint: 'To follow instructions' },
@@ -34,7 +34,7 @@ export const preparedness: typeof fr = {
       school: 'Leave your children at school: they are sheltered there.',
       phone: 'Phone only if a life is in danger.',
     },
-    otherSignals: 'The other signals',
+    otherSignals: 'Other signals',
     signals: {
       alert: {
         title: 'Alert signal',

@@ -40,7 +40,7 @@ export const privacy: typeof fr = {
   credits: {
     title: 'Data credits',
     boundaries: { title: 'Municipal boundaries', message: 'IGN, ADMIN EXPRESS' },
-    postalCodes: { title: 'Postal codes', message: 'INSEE and La Poste' },
+    postalCodes: { title: 'Postcodes', message: 'INSEE and La Poste' },
     risks: { title: 'Risks by municipality', message: 'Géorisques' },
     warnings: { title: 'Weather and forest-fire bulletins', message: 'Météo-France' },
     licence: 'Public data under the Licence Ouverte.',

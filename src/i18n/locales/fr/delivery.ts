@@ -38,7 +38,7 @@ export const delivery = {
   municipality: {
     title: 'Commune',
     gps: '{{municipality}}, d’après votre position.',
-    manual: '{{municipality}}, choisie à la main. Ce choix s’applique où que vous soyez.',
+    manual: '{{municipality}}, choisie manuellement. Ce choix s’applique où que vous soyez.',
     last: '{{municipality}}, votre dernière commune connue.',
     none: 'Aucune commune n’est choisie.',
     followPosition: 'Suivre ma position',
