@@ -1,3 +1,4 @@
+import { AlertListScreen } from '../screens/alerts/AlertListScreen';
 import { EventDetailScreen } from '../screens/alerts/EventDetailScreen';
 import { WarningDetailScreen } from '../screens/alerts/WarningDetailScreen';
 import { DeliveryCheckScreen } from '../screens/delivery/DeliveryCheckScreen';
@@ -6,6 +7,7 @@ import { RootStack } from './routes';
 
 export const alertScreens = (
   <RootStack.Group>
+    <RootStack.Screen name="AlertList" component={AlertListScreen} />
     <RootStack.Screen name="EventDetail" component={EventDetailScreen} />
     <RootStack.Screen name="WarningDetail" component={WarningDetailScreen} />
     <RootStack.Screen name="DeliveryCheck" component={DeliveryCheckScreen} />

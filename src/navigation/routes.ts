@@ -8,6 +8,8 @@ import type { ThemeKey } from '../api/schema';
 
 export type ReflexPhase = 'before' | 'during' | 'after';
 
+export type AlertListName = 'openEvents' | 'warningsInForce' | 'upcomingWarnings' | 'endedEvents';
+
 export type HomeStackParamList = {
   Home: undefined;
   Theme: { municipalityId: string | null; themeId: ThemeKey };
@@ -42,6 +44,7 @@ export type RootStackParamList = {
   EmergencyKit: undefined;
   Sirens: undefined;
   Coordinates: undefined;
+  AlertList: { municipalityId: string; listName: AlertListName };
   EventDetail: { municipalityId: string; eventId: string };
   WarningDetail: { municipalityId: string; warningId: string };
   DeliveryCheck: undefined;

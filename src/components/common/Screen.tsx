@@ -99,19 +99,36 @@ export function Screen({
   );
 }
 
-type ListScreenProps<Item> = ScrollingScreenProps & Omit<FlatListProps<Item>, 'onRefresh'>;
+interface ListScreenProps<Item>
+  extends ScrollingScreenProps, Omit<FlatListProps<Item>, 'onRefresh'> {
+  /** Replaces `ListHeaderComponent` for an element that can render nothing. */
+  notice?: ReactElement;
+}
 
 /** `Screen` for a virtualized list. */
 export function ListScreen<Item>({
   header,
   footer,
   onRefresh,
+  notice,
   ...listProps
 }: ListScreenProps<Item>): ReactElement {
+  const styles = useStyles();
   const scrollProps = useScrollProps({ footer, onRefresh });
+  // The header's wrapper adds a gap even when empty. The margin cancels that gap, and the trailing
+  // view restores it when `notice` renders.
+  const noticeProps = notice && {
+    ListHeaderComponent: (
+      <>
+        {notice}
+        <View />
+      </>
+    ),
+    ListHeaderComponentStyle: styles.notice,
+  };
   return (
     <ScreenFrame header={header} footer={footer}>
-      <FlatList {...scrollProps} {...listProps} />
+      <FlatList {...scrollProps} {...noticeProps} {...listProps} />
     </ScreenFrame>
   );
 }
@@ -120,6 +137,7 @@ const useStyles = createStyles(({ colors }) => ({
   frame: { flex: 1, backgroundColor: colors.background },
   body: { flex: 1 },
   content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+  notice: { gap: spacing.md, marginBottom: -spacing.md },
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,

@@ -8,7 +8,8 @@ interface SectionProps {
   /** `overline` is the small capital heading of a settings group. */
   variant?: 'heading' | 'overline';
   trailing?: ReactNode;
-  children: ReactNode;
+  /** Omitted when the heading is a row of a virtualized list. */
+  children?: ReactNode;
 }
 
 export function Section({

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import type { Event, Warning } from '../../api/schema';
 import { useAlerts } from '../../hooks/useSituation';
 import { getLevelRank } from '../../services/rules/warnings';
-import { ListGroup, Notice, Section } from '../common';
+import { Notice, Section } from '../common';
+import { AlertGroup } from './AlertGroup';
 import { isRealCrisis } from './alertSummaries';
-import { CollapsibleList } from './CollapsibleList';
 import { EventRow } from './EventRow';
 import { CrisisCard, EventCard, ExerciseCard } from './LeadAlertCard';
 import { SituationStatus } from './SituationStatus';
@@ -17,25 +17,36 @@ function renderEventRows(events: Event[]): ReactElement[] {
   return events.map(event => <EventRow key={event.id} event={event} />);
 }
 
-/** Never collapsed, since each row can hold an instruction. */
-function OpenEvents({ events }: { events: Event[] }): ReactElement | null {
-  return events.length > 0 ? <ListGroup>{renderEventRows(events)}</ListGroup> : null;
+interface OpenEventsProps {
+  municipalityId: string;
+  events: Event[];
 }
 
-/** The highest as banners and the others as rows. None is collapsed. */
-function WarningsInForce({ warnings }: { warnings: Warning[] }): ReactElement {
+function OpenEvents({ municipalityId, events }: OpenEventsProps): ReactElement {
+  return (
+    <AlertGroup municipalityId={municipalityId} listName="openEvents">
+      {renderEventRows(events)}
+    </AlertGroup>
+  );
+}
+
+interface WarningsInForceProps {
+  municipalityId: string;
+  warnings: Warning[];
+}
+
+/** The highest as banners and the others as rows. */
+function WarningsInForce({ municipalityId, warnings }: WarningsInForceProps): ReactElement {
   return (
     <>
       {warnings.slice(0, MAX_BANNER_COUNT).map(warning => (
         <WarningBanner key={warning.id} warning={warning} />
       ))}
-      {warnings.length > MAX_BANNER_COUNT && (
-        <ListGroup>
-          {warnings.slice(MAX_BANNER_COUNT).map(warning => (
-            <WarningRow key={warning.id} warning={warning} />
-          ))}
-        </ListGroup>
-      )}
+      <AlertGroup municipalityId={municipalityId} listName="warningsInForce">
+        {warnings.slice(MAX_BANNER_COUNT).map(warning => (
+          <WarningRow key={warning.id} warning={warning} />
+        ))}
+      </AlertGroup>
     </>
   );
 }
@@ -65,13 +76,13 @@ export function SituationPanel({ municipalityId }: { municipalityId: string }): 
     <>
       <SituationStatus municipalityId={municipalityId} />
       {leadCard}
-      {leadCard && <OpenEvents events={realEvents.slice(1)} />}
-      <WarningsInForce warnings={warningsInForce} />
-      {!leadCard && <OpenEvents events={realEvents} />}
+      {leadCard && <OpenEvents municipalityId={municipalityId} events={realEvents.slice(1)} />}
+      <WarningsInForce municipalityId={municipalityId} warnings={warningsInForce} />
+      {!leadCard && <OpenEvents municipalityId={municipalityId} events={realEvents} />}
       {((isExercise && crisisLevel !== 'none') || exerciseEvents.length > 0) && (
         <ExerciseCard {...cardProps} event={exerciseEvents[0]} />
       )}
-      <OpenEvents events={exerciseEvents.slice(1)} />
+      <OpenEvents municipalityId={municipalityId} events={exerciseEvents.slice(1)} />
       {crisisLevel === 'watch' && !isExercise && (
         <Notice
           icon="eye-outline"
@@ -81,16 +92,18 @@ export function SituationPanel({ municipalityId }: { municipalityId: string }): 
       )}
       {upcomingWarnings.length > 0 && (
         <Section variant="overline" title={t('home.upcoming')}>
-          <CollapsibleList>
+          <AlertGroup municipalityId={municipalityId} listName="upcomingWarnings">
             {upcomingWarnings.map(warning => (
               <WarningRow key={warning.id} warning={warning} isUpcoming />
             ))}
-          </CollapsibleList>
+          </AlertGroup>
         </Section>
       )}
       {endedEvents.length > 0 && (
         <Section variant="overline" title={t('home.ended')}>
-          <CollapsibleList>{renderEventRows(endedEvents)}</CollapsibleList>
+          <AlertGroup municipalityId={municipalityId} listName="endedEvents">
+            {renderEventRows(endedEvents)}
+          </AlertGroup>
         </Section>
       )}
     </>

@@ -72,6 +72,15 @@ it('labels a notice whose text is in French only', async () => {
   expect(screen.getByText('In French')).toBeOnTheScreen();
 });
 
+it('virtualizes a long list', async () => {
+  const title = { fr: 'Essai des sirènes', en: 'Siren test' };
+  const notices = Array.from({ length: 100 }, () => buildInfoItem({ title }));
+
+  await renderInfo(notices);
+
+  expect(screen.getAllByText('Siren test').length).toBeLessThan(notices.length);
+});
+
 it('says when the municipality has published nothing', async () => {
   await renderInfo([]);
 

@@ -28,5 +28,10 @@ export const home: typeof fr = {
   ended: 'Recently ended',
   endedAt: 'Ended {{time}}',
   showMore: 'Show {{hiddenRowCount}} more',
-  showLess: 'Show less',
+  lists: {
+    openEvents: 'Events in progress',
+    warningsInForce: 'Warnings in force',
+    upcomingWarnings: 'Upcoming warnings',
+    endedEvents: 'Ended events',
+  },
 };

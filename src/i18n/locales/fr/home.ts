@@ -23,5 +23,10 @@ export const home = {
   ended: 'Terminé récemment',
   endedAt: 'Terminé {{time}}',
   showMore: 'Voir les {{hiddenRowCount}} autres',
-  showLess: 'Voir moins',
+  lists: {
+    openEvents: 'Événements en cours',
+    warningsInForce: 'Vigilances en cours',
+    upcomingWarnings: 'Vigilances à venir',
+    endedEvents: 'Événements terminés',
+  },
 };
