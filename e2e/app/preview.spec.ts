@@ -4,7 +4,7 @@ const test = baseTest.extend({
   app: async ({ page, server }, use) => {
     await page.goto(`${process.env.VIGIE_PREVIEW_URL}/?apiUrl=${server.url}`);
     const app = page.getByTitle('Phone').contentFrame();
-    await page.getByRole('combobox', { name: 'Position' }).selectOption("Berre-l'Étang");
+    await page.getByRole('combobox', { name: 'Position' }).selectOption('Berre-l’Étang');
     await app.getByRole('button', { name: 'Autoriser pendant l’utilisation' }).click();
     await app.getByRole('button', { name: 'Autoriser en arrière-plan' }).click();
     await app.getByRole('button', { name: 'Activer les notifications' }).click();

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { spacing, type ToneName } from '../../theme';
+import { spacing, type ToneName, useTheme } from '../../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import type { IconName } from './Icon';
@@ -9,6 +9,7 @@ import { IconTile } from './IconTile';
 import type { Action } from './Notice';
 
 interface EmptyStateProps {
+  /** Decorative, and dropped under large text to keep the action in view. */
   icon: IconName;
   tone?: ToneName;
   title: string;
@@ -18,9 +19,10 @@ interface EmptyStateProps {
 
 /** Centres itself in the free space of its parent. */
 export function EmptyState({ icon, tone, title, message, action }: EmptyStateProps): ReactElement {
+  const { isLargeText } = useTheme();
   return (
     <View style={styles.container}>
-      <IconTile icon={icon} tone={tone} size="xl" />
+      {!isLargeText && <IconTile icon={icon} tone={tone} size="xl" />}
       <AppText role="heading" variant="heading" align="center">
         {title}
       </AppText>

@@ -29,7 +29,7 @@ export function Header({
   const styles = useStyles();
   const { isLargeText } = useTheme();
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, !actions && styles.withoutActions]}>
       <IconButton
         icon={leading === 'back' ? 'arrow-left' : 'close'}
         label={t(`common.${leading}`)}
@@ -59,6 +59,7 @@ const useStyles = createStyles(({ isLargeText }) => ({
     alignItems: 'center',
     padding: spacing.xs,
   },
+  withoutActions: { paddingRight: spacing.lg },
   texts: isLargeText
     ? { flex: 1 }
     : {
@@ -69,5 +70,5 @@ const useStyles = createStyles(({ isLargeText }) => ({
         gap: spacing.sm,
       },
   title: { flexGrow: 1 },
-  caption: { flexShrink: 0, marginRight: spacing.md },
+  caption: { flexShrink: 0 },
 }));

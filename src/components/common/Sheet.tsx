@@ -12,7 +12,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
-import { createStyles, durationMs, radius, size, spacing } from '../../theme';
+import { createStyles, durationMs, radius, size, spacing, useTheme } from '../../theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
@@ -44,6 +44,7 @@ export function Sheet({
 }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { isNarrow } = useTheme();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
@@ -94,7 +95,7 @@ export function Sheet({
         >
           <SheetHandle />
           <View style={styles.header}>
-            <AppText role="heading" variant="title" style={styles.title}>
+            <AppText role="heading" variant={isNarrow ? 'barTitle' : 'title'} style={styles.title}>
               {title}
             </AppText>
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />
@@ -124,5 +125,5 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.borderStrong,
   },
   header: { flexDirection: 'row', paddingLeft: spacing.lg, paddingRight: spacing.xs },
-  title: { flex: 1, paddingVertical: spacing.sm },
+  title: { flex: 1, alignSelf: 'center', paddingVertical: spacing.sm },
 }));

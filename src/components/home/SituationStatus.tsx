@@ -5,7 +5,7 @@ import { usePendingAction } from '../../hooks/usePendingAction';
 import { useRefresh } from '../../hooks/useRefresh';
 import { type Freshness, useSituation } from '../../hooks/useSituation';
 import { useFormatters } from '../../i18n/useFormatters';
-import { size } from '../../theme';
+import { size, useTheme } from '../../theme';
 import { Button, Card, ConnectionNotice, ListRow, Skeleton, SkeletonGroup } from '../common';
 import { NoActiveAlertCard } from './NoActiveAlertCard';
 
@@ -56,13 +56,14 @@ export function SituationStatus({
   municipalityId: string;
 }): ReactElement | null {
   const { t } = useTranslation();
+  const { fontScale } = useTheme();
   const situation = useSituation(municipalityId);
   const refresh = useRefresh(municipalityId);
 
   if (situation.isLoading) {
     return (
       <SkeletonGroup>
-        <Skeleton height={size.heroCard} />
+        <Skeleton height={size.heroCard * fontScale} />
       </SkeletonGroup>
     );
   }

@@ -83,7 +83,7 @@ export function WarningRow(props: WarningProps): ReactElement {
       iconTone={isUpcoming ? badge.tone : warning.level}
       title={hazard}
       subtitle={period}
-      badge={{ label: badge.label, tone: badge.tone }}
+      badge={badge}
       trailing={null}
       onPress={openWarning}
     />

@@ -64,7 +64,7 @@ export function ExpandableSheet({
         >
           <SheetHandle />
           <View style={styles.titleRow}>
-            <AppText variant="heading">{title}</AppText>
+            <AppText variant="barTitle">{title}</AppText>
             <Icon name={isExpanded ? 'chevron-down' : 'chevron-up'} color="control" />
           </View>
         </Touchable>

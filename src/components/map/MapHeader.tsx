@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFreshness } from '../../hooks/useSituation';
 import { useRootNavigation } from '../../navigation/routes';
-import { shadow, size, spacing } from '../../theme';
+import { shadow, size, spacing, useTheme } from '../../theme';
 import { AppText, Badge, BadgeRow, Card, ExerciseBadge, Icon, Touchable } from '../common';
 
 function FreshnessBadge({ municipalityId }: { municipalityId: string }): ReactElement {
@@ -29,15 +29,16 @@ interface MapHeaderProps {
 
 export function MapHeader({ municipalityId, name, isExercise }: MapHeaderProps): ReactElement {
   const { t } = useTranslation();
+  const { isLargeText } = useTheme();
   const navigation = useRootNavigation();
   return (
     <Card style={styles.card}>
       <Touchable
         aria-label={t('map.changeMunicipality', { municipality: name })}
         onPress={() => navigation.navigate('MunicipalityPicker')}
-        style={styles.picker}
+        style={[styles.picker, !isLargeText && styles.besideBadge]}
       >
-        <AppText variant="label">{name}</AppText>
+        <AppText variant={isLargeText ? 'barTitle' : 'label'}>{name}</AppText>
         <Icon name="chevron-down" color="primary" />
       </Touchable>
       <View style={styles.badges}>
@@ -67,7 +68,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.xxs,
   },
+  // The name wraps before the badge does, so that the card keeps its height as the badge changes.
+  besideBadge: { flexBasis: '42%', flexGrow: 1 },
   badges: { maxWidth: '100%', paddingVertical: spacing.sm },
 });

@@ -59,7 +59,7 @@ function NoWarningStatus({ hasOpenEvent }: { hasOpenEvent: boolean }): ReactElem
   return (
     <View style={styles.row}>
       {!isLargeText && !hasOpenEvent && <IconTile icon="shield-check" tone="success" />}
-      <AppText variant="secondary">
+      <AppText role="heading" variant="secondary">
         <AppText variant="label">{t('map.noWarning.title')}</AppText>
         {t('map.noWarning.suffix')}
       </AppText>
@@ -76,6 +76,7 @@ function UnmappedEventsNotice({ count }: { count: number }): ReactElement {
       tone="warning"
       icon="alert"
       title={t('map.unmappedEvents', { count })}
+      message={t('map.openHome')}
       onPress={() => navigation.navigate('Tabs', createHomeParams())}
     />
   );
@@ -93,12 +94,12 @@ function StatusContent({ municipalityId }: MapStatusCardProps): ReactElement {
   const hasOpenEvent = openEvents.length > 0;
   return (
     <>
+      {hasOpenEvent && <UnmappedEventsNotice count={openEvents.length} />}
       {isStale ? (
         <StaleStatus municipalityId={municipalityId} confirmedAt={confirmedAt} />
       ) : (
         <NoWarningStatus hasOpenEvent={hasOpenEvent} />
       )}
-      {hasOpenEvent && <UnmappedEventsNotice count={openEvents.length} />}
     </>
   );
 }

@@ -18,6 +18,8 @@ import {
 } from '../../theme';
 import { AppText, Card, Icon, IconButton, type IconName, Touchable } from '../common';
 
+/** Under large text, a longer title would push the instruction out of view. */
+const MAX_TITLE_LINE_COUNT = 6;
 /** The instruction leads the body, so only the description is ever cut. */
 const MAX_BODY_LINE_COUNT = 4;
 const MAX_HEIGHT_RATIO = 0.75;
@@ -92,7 +94,7 @@ export function NotificationBanner({
           >
             {!isLargeText && <Icon name={icon} tone={tone} />}
             <View style={styles.texts}>
-              <AppText variant="label" tone={tone}>
+              <AppText variant="label" tone={tone} numberOfLines={MAX_TITLE_LINE_COUNT}>
                 {title}
               </AppText>
               <AppText variant="secondary" tone={tone} numberOfLines={MAX_BODY_LINE_COUNT}>

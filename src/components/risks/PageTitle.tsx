@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { createStyles, spacing, type ToneName } from '../../theme';
+import { StyleSheet, View } from 'react-native';
+import { spacing, type ToneName, useTheme } from '../../theme';
 import { AppText, type IconName, IconTile } from '../common';
 
 interface PageTitleProps {
@@ -11,10 +11,10 @@ interface PageTitleProps {
 }
 
 export function PageTitle({ icon, tone, title, subtitle }: PageTitleProps): ReactElement {
-  const styles = useStyles();
+  const { isLargeText } = useTheme();
   return (
     <View style={styles.container}>
-      <IconTile icon={icon} tone={tone} size="lg" />
+      {!isLargeText && <IconTile icon={icon} tone={tone} size="lg" />}
       <View style={styles.texts}>
         <AppText role="heading" variant="title">
           {title}
@@ -25,12 +25,12 @@ export function PageTitle({ icon, tone, title, subtitle }: PageTitleProps): Reac
   );
 }
 
-const useStyles = createStyles(({ isLargeText }) => ({
+const styles = StyleSheet.create({
   container: {
-    flexDirection: isLargeText ? 'column' : 'row',
-    alignItems: isLargeText ? 'stretch' : 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
     gap: spacing.md,
     marginBottom: spacing.xs,
   },
-  texts: isLargeText ? {} : { flex: 1 },
-}));
+  texts: { flex: 1 },
+});

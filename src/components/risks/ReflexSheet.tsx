@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Article } from '../../api/schema';
 import type { ReflexPhase } from '../../navigation/routes';
+import { useTheme } from '../../theme';
 import { AppText, Badge, Card, NumberedList, Section, SegmentedControl } from '../common';
 
 export const REFLEX_PHASES: readonly ReflexPhase[] = ['before', 'during', 'after'];
@@ -19,13 +20,13 @@ interface ReflexSheetProps {
 
 export function ReflexSheet({ article, initialPhase }: ReflexSheetProps): ReactElement {
   const { t } = useTranslation();
+  const { isLargeText } = useTheme();
   const [phase, setPhase] = useState(initialPhase);
   const actions = getReflexActions(article, phase);
+  const offlineBadge = <Badge label={t('risks.availableOffline')} tone="success" icon="check" />;
   return (
-    <Section
-      title={t('risks.reflexSheet')}
-      trailing={<Badge label={t('risks.availableOffline')} tone="success" icon="check" />}
-    >
+    // Under large text, the badge would push the first action out of view.
+    <Section title={t('risks.reflexSheet')} trailing={!isLargeText && offlineBadge}>
       <SegmentedControl
         label={t('risks.reflexSheet')}
         optionRole="tab"
@@ -40,6 +41,7 @@ export function ReflexSheet({ article, initialPhase }: ReflexSheetProps): ReactE
           <AppText color="textSecondary">{t('risks.noAction')}</AppText>
         </Card>
       )}
+      {isLargeText && offlineBadge}
     </Section>
   );
 }

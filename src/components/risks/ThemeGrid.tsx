@@ -84,7 +84,15 @@ export function ThemeGrid({ municipalityId, title }: ThemeGridProps): ReactEleme
   });
   return (
     <Section title={isGeneral ? t('risks.general.title') : title}>
-      {isGeneral && <AppText variant="secondary">{t('risks.general.message')}</AppText>}
+      {isGeneral && (
+        <AppText variant="secondary">
+          {t(
+            municipalityId === null
+              ? 'risks.general.messageWithoutMunicipality'
+              : 'risks.general.message',
+          )}
+        </AppText>
+      )}
       {cards.length > 0 ? (
         <Grid>{cards}</Grid>
       ) : (

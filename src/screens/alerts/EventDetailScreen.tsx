@@ -72,7 +72,6 @@ export function EventDetailScreen({ route }: RootScreenProps<'EventDetail'>): Re
           : t(`alerts.event.status.${event.status}`)
       }
     >
-      <EventBadges event={event} />
       <EventInstruction event={event} />
       {event.isExercise && (
         <Notice
@@ -89,6 +88,7 @@ export function EventDetailScreen({ route }: RootScreenProps<'EventDetail'>): Re
         />
         <AppText variant="secondary">{`${startTime} · ${municipality}`}</AppText>
       </View>
+      <EventBadges event={event} />
       <TranslatedText variant="bodyLarge" text={event.description} />
       <EventLocation event={event} />
       <EventShelters event={event} />

@@ -58,8 +58,7 @@ export function FollowedMunicipalitiesScreen({
       }
       footer={!isFull && <Button icon="plus" {...addAction} />}
     >
-      <AppText color="textSecondary">{explanation}</AppText>
-      <ListGroup style={styles.group}>
+      <ListGroup>
         {municipalities.map(({ id, name }) => (
           <View key={id} style={styles.row}>
             <View style={styles.status}>
@@ -74,13 +73,17 @@ export function FollowedMunicipalitiesScreen({
           </View>
         ))}
       </ListGroup>
-      {isFull && <Notice message={t('municipalities.followed.limitReached', { limit })} />}
+      {isFull ? (
+        <Notice message={t('municipalities.followed.limitReached', { limit })} />
+      ) : (
+        <AppText color="textSecondary">{explanation}</AppText>
+      )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  group: { paddingRight: spacing.xs },
-  row: { flexDirection: 'row', alignItems: 'center' },
+  // The margin aligns the button's icon, rather than its touch target, with the dividers.
+  row: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.md },
   status: { flex: 1 },
 });

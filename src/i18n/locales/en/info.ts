@@ -1,7 +1,7 @@
 import type { info as fr } from '../fr/info';
 
 export const info: typeof fr = {
-  documentKind: 'Risk information document',
+  documentKind: 'Risk document',
   openDocument: 'Open the document',
   openInBrowser: 'Open in the browser',
   images: 'Images',

@@ -8,8 +8,9 @@ export const map: typeof fr = {
   fitMunicipality: 'Show the whole municipality',
   report: 'Report',
   noWarning: { title: 'No current warning', suffix: ' — no events to display.' },
-  unmappedEvents_one: 'An event is in progress. See it on Home',
-  unmappedEvents_other: '{{count}} events are in progress. See them on Home',
+  unmappedEvents_one: 'An event is in progress',
+  unmappedEvents_other: '{{count}} events are in progress',
+  openHome: 'See details on Home',
   stale: {
     title: 'Current situation unknown',
     since: 'No information {{time}}.',

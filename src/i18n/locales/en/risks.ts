@@ -3,6 +3,7 @@ import type { risks as fr } from '../fr/risks';
 export const risks: typeof fr = {
   here: 'Risks here',
   inPlace: 'Risks {{place}}',
+  riskCount_zero: 'No sheet',
   riskCount_one: '{{count}} risk',
   riskCount_other: '{{count}} risks',
   articleCount_one: '{{count}} sheet',
@@ -10,6 +11,7 @@ export const risks: typeof fr = {
   general: {
     title: 'Reflex sheets',
     message: 'The municipality’s own risks are not loaded yet. These sheets apply anywhere.',
+    messageWithoutMunicipality: 'These sheets apply anywhere, and work offline.',
     count_one: '{{count}} general sheet',
     count_other: '{{count}} general sheets',
   },

@@ -6,8 +6,9 @@ export const map = {
   fitMunicipality: 'Voir toute la commune',
   report: 'Signaler',
   noWarning: { title: 'Aucune vigilance en cours', suffix: '\nAucun événement à afficher.' },
-  unmappedEvents_one: 'Un événement est en cours. Le voir sur l’accueil',
-  unmappedEvents_other: '{{count}} événements sont en cours. Les voir sur l’accueil',
+  unmappedEvents_one: 'Un événement est en cours',
+  unmappedEvents_other: '{{count}} événements sont en cours',
+  openHome: 'Voir sur l’accueil',
   stale: {
     title: 'Situation actuelle inconnue',
     since: 'Aucune information {{time}}.',

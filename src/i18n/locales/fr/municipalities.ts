@@ -7,7 +7,7 @@ export const municipalities = {
   notCovered: 'Cette commune n’est pas couverte par Vigie.',
   youAreIn: 'Vous êtes {{place}}',
   followPosition: 'Suivre ma position',
-  locationOff: 'Active la localisation',
+  locationOff: 'La localisation sera activée',
   positionUnknown: 'Position inconnue pour le moment',
   prompt: {
     title: 'Où êtes-vous ?',

@@ -1,6 +1,7 @@
 export const risks = {
   here: 'Les risques ici',
   inPlace: 'Les risques {{place}}',
+  riskCount_zero: 'Aucune fiche',
   riskCount_one: '{{count}} risque',
   riskCount_other: '{{count}} risques',
   articleCount_one: '{{count}} fiche',
@@ -8,6 +9,7 @@ export const risks = {
   general: {
     title: 'Les fiches réflexes',
     message: 'Les risques de la commune ne sont pas encore chargés. Ces fiches valent partout.',
+    messageWithoutMunicipality: 'Ces fiches valent partout, même sans réseau.',
     count_one: '{{count}} fiche générale',
     count_other: '{{count}} fiches générales',
   },
