@@ -12,17 +12,24 @@ const MIN_TARGET_SIZE = 48;
 /** Each screen's deep link path, and a heading that shows that it has loaded. */
 const SCREENS = [
   ['home', 'Take shelter in a building'],
+  ['map', 'Warnings in force'],
   ['info', 'Town hall notices'],
   ['contacts', 'Your town hall'],
   [`municipalities/${BERRE.id}/articles/flood`, 'Reflex sheet'],
   ['kit', 'My emergency kit'],
   ['sirens', 'Alert signal'],
+  ['coordinates', 'My coordinates'],
   ['settings', 'Alert me about'],
+  ['settings/followed', 'No followed municipality'],
+  ['settings/delivery', 'What Vigie can receive'],
+  ['settings/privacy', 'What is stored'],
 ];
+/** The screens whose path holds an id from the server. */
+let alertScreens: string[][];
 
 async function checkEachScreen(phone: Phone, findViolations: () => Promise<unknown[]>) {
   await getButton(phone, /^Natural, \d+ risks/).waitFor();
-  for (const [path, heading] of SCREENS) {
+  for (const [path, heading] of [...SCREENS, ...alertScreens]) {
     await phone.openDeepLink(`vigie://${path}`);
     await getHeading(phone, heading).waitFor();
     expect.soft(await findViolations(), path).toEqual([]);
@@ -32,8 +39,12 @@ async function checkEachScreen(phone: Phone, findViolations: () => Promise<unkno
 test.beforeEach(async ({ staff }) => {
   await createDemoContent(staff, BERRE.id);
   await setCrisis(staff, BERRE.id, { level: 'active' });
-  await publishEvent(staff, BERRE);
-  await publishWarning(staff, [BERRE.id]);
+  const event = await publishEvent(staff, BERRE);
+  const warning = await publishWarning(staff, [BERRE.id]);
+  alertScreens = [
+    [`municipalities/${BERRE.id}/events/${event.id}`, 'Updates'],
+    [`municipalities/${BERRE.id}/warnings/${warning.id}`, 'What this level means'],
+  ];
 });
 
 test('level, municipality and instruction are whole at 200% text and 320 points', async ({

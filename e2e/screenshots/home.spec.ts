@@ -93,6 +93,9 @@ definePhoneScenario(
     await phone.setOnline(false);
     await getButton(phone, selectText('Réessayer', 'Retry')).waitFor();
     await captureScreen(phone, 'home-warnings-offline');
+
+    await getButton(phone, selectText('Voir les 2', 'Show 2 more')).click();
+    await captureScreen(phone, 'alert-list-offline');
   },
 );
 

@@ -58,6 +58,34 @@ definePhoneScenario('Preparedness', async ({ openPhone, selectText, captureScree
   await captureScreen(phone, 'coordinates');
 });
 
+definePhoneScenario(
+  'Coordinates without a precise fix',
+  async ({ openPhone, selectText, captureScreen }) => {
+    const phone = await openPhone({ municipalityId: SALON.id, locationMode: 'foreground' });
+    await getButton(phone, selectText('coordonnées', 'coordinates')).click();
+    await getHeading(phone, selectText('Position introuvable', 'Position not found')).waitFor();
+    await captureScreen(phone, 'coordinates-unavailable');
+
+    await phone.updateDevice({ areLocationServicesEnabled: false });
+    await phone.restartApp();
+    await getButton(phone, selectText('coordonnées', 'coordinates')).click();
+    await getHeading(phone, selectText('est coupé', 'GPS is off')).waitFor();
+    await captureScreen(phone, 'coordinates-services-disabled');
+
+    await phone.updateDevice({
+      areLocationServicesEnabled: true,
+      isLocationApproximate: true,
+      position: SALON.position,
+    });
+    await phone.restartApp();
+    await getButton(phone, selectText('coordonnées', 'coordinates')).click();
+    await phone.page
+      .getByText(selectText('Position approximative', 'Approximate position'))
+      .waitFor();
+    await captureScreen(phone, 'coordinates-approximate');
+  },
+);
+
 definePhoneScenario('Recovery', async ({ openPhone, selectText, captureScreen }) => {
   const phone = await openPhone({ municipalityId: SALON.id });
   await phone.page.evaluate(() => {
