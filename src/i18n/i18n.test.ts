@@ -27,6 +27,6 @@ it('writes French with typographic apostrophes and no-break spaces', () => {
 });
 
 it('treats zero as singular in French only', () => {
-  expect(getTranslator('fr')('risks.riskCount', { count: 0 })).toBe('0 risque');
-  expect(getTranslator('en')('risks.riskCount', { count: 0 })).toBe('0 risks');
+  expect(getTranslator('fr')('risks.articleCount', { count: 0 })).toBe('0 fiche');
+  expect(getTranslator('en')('risks.articleCount', { count: 0 })).toBe('0 sheets');
 });
