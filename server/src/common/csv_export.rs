@@ -11,6 +11,7 @@ use crate::error::{AppError, AppResult};
 pub const EXPORT_PAGE_SIZE: u64 = 2000;
 const MAX_ROW_COUNT: usize = 200_000;
 const BYTE_ORDER_MARK: &str = "\u{FEFF}";
+const FORMULA_PREFIXES: [char; 4] = ['=', '+', '-', '@'];
 
 pub struct CsvExport {
     writer: csv::Writer<Vec<u8>>,
@@ -36,7 +37,9 @@ impl CsvExport {
             let detail = format!("an export has at most {MAX_ROW_COUNT} rows: shorten the period");
             return Err(AppError::validation("from", detail));
         }
-        let cells = cells.into_iter().map(|cell| escape_formula(cell.as_ref()));
+        let cells = cells
+            .into_iter()
+            .map(|cell| escape_formula(&escape_inner_formulas(cell.as_ref())));
         self.writer.write_record(cells).map_err(AppError::internal)
     }
 
@@ -68,11 +71,25 @@ fn escape_formula(cell: &str) -> String {
         rest.bytes()
             .all(|byte| byte.is_ascii_digit() || byte == b',')
     });
-    if cell.trim_start().starts_with(['=', '+', '-', '@']) && !is_negative_number {
+    if cell.trim_start().starts_with(FORMULA_PREFIXES) && !is_negative_number {
         format!("'{cell}")
     } else {
         cell.to_owned()
     }
+}
+
+/// A spreadsheet that expects another delimiter splits a cell at a comma, a tab or a line break.
+/// A leading space makes it read each such fragment as text.
+fn escape_inner_formulas(cell: &str) -> String {
+    let mut escaped = String::with_capacity(cell.len());
+    for character in cell.chars() {
+        let may_start_formula = character == '"' || FORMULA_PREFIXES.contains(&character);
+        if may_start_formula && escaped.ends_with([',', '\t', '\r', '\n']) {
+            escaped.push(' ');
+        }
+        escaped.push(character);
+    }
+    escaped
 }
 
 #[cfg(test)]
@@ -84,6 +101,14 @@ mod tests {
         for cell in ["=1+1", "+1", "-1+A1", "@SUM(A1)", "\t=1", " =1"] {
             assert_eq!(escape_formula(cell), format!("'{cell}"));
         }
+    }
+
+    #[test]
+    fn escapes_a_formula_after_another_delimiter() {
+        assert_eq!(
+            escape_inner_formulas("a,=1\t+2\n@3,\"=4,5"),
+            "a, =1\t +2\n @3, \"=4,5"
+        );
     }
 
     #[test]
