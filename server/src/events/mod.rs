@@ -1,5 +1,6 @@
 //! Events and their updates.
 
+mod audit;
 mod queries;
 mod routes;
 mod service;

@@ -1,6 +1,5 @@
 //! The one function through which every publication, update and closing of an event is written.
 
-use entity::accounts::AuditAction;
 use entity::alerts::event::{self, Column};
 use entity::alerts::event_update;
 use entity::territory::municipality;
@@ -8,10 +7,11 @@ use sea_orm::sea_query::OnConflict;
 use sea_orm::{ConnectionTrait, EntityTrait, IntoActiveModel};
 use uuid::Uuid;
 
+use super::audit::build_audit_record;
 use super::queries::attach_updates;
 use super::types::Event;
 use crate::accounts::Staff;
-use crate::audit_log::{AuditRecord, format_summary, record_actions};
+use crate::audit_log::record_actions;
 use crate::cap::record_cap_messages;
 use crate::common::localized_text::LocalizedText;
 use crate::common::timestamp::get_current_time;
@@ -35,7 +35,7 @@ pub struct EventChange {
     /// The event after the change.
     pub event: event::Model,
     /// `None` for a publication.
-    previous: Option<event::Model>,
+    pub previous: Option<event::Model>,
     /// The id and text of the entry that the change adds to the event's thread.
     pub update: Option<(Uuid, LocalizedText)>,
 }
@@ -75,7 +75,7 @@ impl EventChange {
         change
     }
 
-    fn get_trigger(&self) -> EventTrigger<'_> {
+    pub fn get_trigger(&self) -> EventTrigger<'_> {
         match (&self.previous, self.event.closed_at) {
             (None, _) => EventTrigger::Published,
             (Some(previous), None) => EventTrigger::Updated { previous },
@@ -95,34 +95,6 @@ impl EventChange {
             created_at: self.event.updated_at,
         };
         Some(row.into_active_model())
-    }
-
-    fn build_audit_record<'a>(&'a self, staff: &'a Staff) -> AuditRecord<'a> {
-        let (action, french_label, english_label) = match self.get_trigger() {
-            EventTrigger::Published => (
-                AuditAction::EventPublished,
-                "Événement publié",
-                "Event published",
-            ),
-            EventTrigger::Closed => (
-                AuditAction::EventClosed,
-                "Événement terminé",
-                "Event closed",
-            ),
-            _ => (
-                AuditAction::EventUpdated,
-                "Événement mis à jour",
-                "Event updated",
-            ),
-        };
-        let title = LocalizedText::new(&self.event.title_fr, self.event.title_en.clone());
-        AuditRecord {
-            actor: Some(staff),
-            municipality_id: Some(&self.event.municipality_id),
-            action,
-            summary: format_summary(french_label, english_label, &title),
-            is_exercise: self.event.is_exercise,
-        }
     }
 }
 
@@ -148,7 +120,7 @@ pub async fn save_event_changes(
         .await?;
     let audit_records = changes
         .iter()
-        .map(|change| change.build_audit_record(staff))
+        .map(|change| build_audit_record(staff, change))
         .collect();
     record_actions(transaction, audit_records).await?;
     record_change(transaction, &[&municipality.id]).await?;

@@ -40,7 +40,7 @@ export function RecentAuditEntries(): ReactElement {
                 ]
                   .filter(Boolean)
                   .join(' · '),
-                text: localize(entry.summary),
+                text: <span className="line-clamp-2">{localize(entry.summary)}</span>,
               }))}
             />
           )

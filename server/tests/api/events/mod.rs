@@ -1,3 +1,4 @@
+mod audit_log;
 mod notifications;
 mod publication;
 mod updates;
