@@ -127,13 +127,13 @@ test.describe('a new sheet', () => {
     ['HTML', '<script>alert(1)</script>'],
     ['an image from another host', '![Plan](https://images.example/plan.png)'],
   ]) {
-    test(`is refused at its text when that holds ${problem}`, async () => {
-      await backOffice.fillFields({ 'Texte (français)': markdown });
+    test(`is refused at the line that holds ${problem}`, async () => {
+      await backOffice.fillFields({ 'Texte (français)': `Introduction\n\n${markdown}` });
 
       await backOffice.clickButton('Enregistrer');
 
       await expect(backOffice.getField('Texte (français)')).toHaveAccessibleDescription(
-        /ni HTML, ni image/,
+        /ligne\s3\..*ni HTML, ni image/,
       );
     });
   }

@@ -32,8 +32,10 @@ export function useFormSubmission<Values extends FieldValues>(
       // Form fields are named after the request's fields.
       const name = failure.problem.field as Path<Values>;
       if (typeof form.getValues(name) === 'string') {
-        const fieldError = { type: failure.problem.code, message: getErrorMessage(failure) };
-        form.setError(name, fieldError, { shouldFocus: true });
+        const { code, detail } = failure.problem;
+        // `useTextController` translates a validation failure from its `detail`.
+        const message = code === 'validationFailed' ? detail : getErrorMessage(failure);
+        form.setError(name, { type: code, message }, { shouldFocus: true });
         return;
       }
     }

@@ -35,13 +35,20 @@ export function useTextController(
     return length > maxLength ? t('form.tooLong', { maxLength, length }) : validate?.(value);
   }
 
+  /** The `detail` of refused Markdown starts with its line number. */
+  function formatRefusal(detail = ''): string {
+    const message = refusalMessage ?? t('errors.validationFailed');
+    const lineNumber = /^line (\d+):/.exec(detail)?.[1];
+    return lineNumber ? `${t('form.checkLine', { lineNumber })} ${message}` : message;
+  }
+
   const { field, fieldState } = useController<TextValues>({
     name,
     rules: { validate: validateText, deps: dependentNames },
   });
-  const isRefused = fieldState.error?.type === 'validationFailed';
+  const { type, message } = fieldState.error ?? {};
   return {
     controlProps: { ...field, 'aria-required': isRequired },
-    error: isRefused && refusalMessage ? refusalMessage : fieldState.error?.message,
+    error: type === 'validationFailed' ? formatRefusal(message) : message,
   };
 }

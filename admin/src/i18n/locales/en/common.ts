@@ -71,6 +71,7 @@ export const commonMessages: typeof fr = {
     inEnglish: '{{label}} (English)',
     required: 'This field is required.',
     tooLong: 'At most {{maxLength, number}} characters; this text has {{length, number}}.',
+    checkLine: 'Check line {{lineNumber}}.',
     showCharacters: 'Show characters',
     hideCharacters: 'Hide characters',
     chooseFile: 'Choose a file',

@@ -69,6 +69,7 @@ export const commonMessages = {
     inEnglish: '{{label}} (anglais)',
     required: 'Ce champ est obligatoire.',
     tooLong: '{{maxLength, number}} caractères au plus ; ce texte en compte {{length, number}}.',
+    checkLine: 'Vérifiez la ligne {{lineNumber}}.',
     showCharacters: 'Afficher la saisie',
     hideCharacters: 'Masquer la saisie',
     chooseFile: 'Choisir un fichier',
