@@ -2,15 +2,8 @@ import { BERRE, SALON } from '../../dev/demo/municipalities';
 import { fetchSnapshot, publishEvent, setCrisis, updateEvent } from '../../dev/demo/staffActions';
 import type { BackOffice } from './support/BackOffice';
 import { expect, test } from './support/fixtures';
-import { draftGasLeak } from './support/steps';
+import { draftGasLeak, publishWithLostResponse } from './support/steps';
 import { registerDevice } from '../support/testData';
-
-async function publishWithLostResponse(backOffice: BackOffice, path: string) {
-  await backOffice.page.route(path, route => route.fetch().then(() => route.abort()), { times: 1 });
-  await backOffice.clickButton('Voir l’aperçu');
-  await backOffice.clickButton(/^Publier/);
-  await expect(backOffice.getByRole('alert')).toContainText('Le serveur ne répond pas');
-}
 
 test.describe('a new event', () => {
   let backOffice: BackOffice;

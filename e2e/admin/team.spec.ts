@@ -51,6 +51,30 @@ test.describe('the team page', () => {
     await expect(editor.getTableRows().filter({ hasText: 'agent.berre' })).toContainText('Éditeur');
   });
 
+  test('shows a colleague’s concurrent change instead of undoing it', async ({
+    openBackOffice,
+  }) => {
+    await editor.clickButton('Modifier agent.berre');
+    await editor.selectSegment('Éditeur');
+    const admin = await openBackOffice('team', { identifier: 'admin' });
+    await admin.clickButton('Désactiver agent.berre');
+    await admin.submitDialog('Désactiver');
+
+    await editor.clickButton('Enregistrer');
+
+    await expect(editor.getByRole('alert')).toContainText('Désactivé');
+    await editor.submitDialog('Remplacer par ma version');
+    await expect(editor.getTableRows().first()).toHaveText(/agent\.berre.*Éditeur.*Désactivé/);
+  });
+
+  test('says that a change cancels a pending invitation', async () => {
+    await inviteAccount(editor, 'astreinte.berre', 'Agent');
+
+    await editor.clickButton('Modifier astreinte.berre');
+
+    await expect(editor.dialog).toContainText('annule le lien d’invitation');
+  });
+
   test('ends the sessions of an account that it disables', async ({ openBackOffice }) => {
     const agent = await openBackOffice('', { identifier: 'agent.berre' });
     await agent.waitUntilLoaded();

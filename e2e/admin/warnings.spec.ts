@@ -3,6 +3,7 @@ import { addDays, format, subDays } from 'date-fns';
 import { BERRE, PELISSANNE, SALON } from '../../dev/demo/municipalities';
 import { fetchSnapshot, publishWarning } from '../../dev/demo/staffActions';
 import { expect, test } from './support/fixtures';
+import { publishWithLostResponse } from './support/steps';
 import { expectNotifications } from '../support/notifications';
 import { createForestBulletin, importForestBulletin, registerDevice } from '../support/testData';
 import { createVigilanceMap } from '../support/vigilanceMap';
@@ -29,6 +30,21 @@ test('an admin publishes one warning to several municipalities', async ({
   ]);
   expect((await fetchSnapshot(staff, SALON.id)).warnings).toMatchObject([{ hazard: 'wind' }]);
   expect((await fetchSnapshot(staff, PELISSANNE.id)).warnings).toEqual([]);
+});
+
+test('a warning retried after a lost response is published once', async ({
+  staff,
+  openBackOffice,
+}) => {
+  const backOffice = await openBackOffice('warnings');
+  await backOffice.clickButton('Publier une vigilance');
+  await publishWithLostResponse(backOffice, '/staff/warnings');
+
+  await backOffice.clickButton('Voir l’aperçu');
+
+  await expect(backOffice.dialog).toContainText('Votre premier envoi a abouti');
+  await backOffice.submitDialog('Terminé');
+  expect((await fetchSnapshot(staff, BERRE.id)).warnings).toHaveLength(1);
 });
 
 test('times are typed in the territory’s time zone, wherever the browser is', async ({

@@ -1141,7 +1141,7 @@ export interface paths {
     /** Lists the current and upcoming warnings within the caller's scope, the highest level first. */
     get: operations['list_warnings'];
     put?: never;
-    /** Publishes one warning to one or more municipalities. */
+    /** Publishes a warning. A replay of the same `id` answers 200 with the stored warning. */
     post: operations['publish_warning'];
     delete?: never;
     options?: never;
@@ -1421,6 +1421,11 @@ export interface components {
     };
     CreateWarningRequest: {
       hazard: components['schemas']['Hazard'];
+      /**
+       * Format: uuid
+       * @description A client UUID, which makes the request idempotent.
+       */
+      id?: string | null;
       kind: components['schemas']['WarningKind'];
       level: components['schemas']['WarningLevel'];
       municipalityIds: string[];
@@ -1608,6 +1613,11 @@ export interface components {
     LocalizedText: {
       en: string | null;
       fr: string;
+    };
+    /** @description An account, as its managers see it. */
+    ManagedAccount: components['schemas']['Account'] & {
+      /** Format: int32 */
+      version: number;
     };
     Municipality: {
       crisisActive: boolean;
@@ -1912,6 +1922,8 @@ export interface components {
       /** @description Absent or null keeps the municipality. Ignored when `role` is `admin`. */
       municipalityId?: string | null;
       role: components['schemas']['Role'];
+      /** Format: int32 */
+      version: number;
     };
     UpdateArticleRequest: {
       en?: components['schemas']['ArticleTranslation'] | null;
@@ -2048,6 +2060,7 @@ export type Instruction = components['schemas']['Instruction'];
 export type InviteRequest = components['schemas']['InviteRequest'];
 export type Lang = components['schemas']['Lang'];
 export type LocalizedText = components['schemas']['LocalizedText'];
+export type ManagedAccount = components['schemas']['ManagedAccount'];
 export type Municipality = components['schemas']['Municipality'];
 export type MunicipalityContent = components['schemas']['MunicipalityContent'];
 export type Notification = components['schemas']['Notification'];
@@ -3034,7 +3047,7 @@ export interface operations {
           [name: string]: unknown;
         };
         content: {
-          'application/json': components['schemas']['Account'][];
+          'application/json': components['schemas']['ManagedAccount'][];
         };
       };
       /** @description Error */
@@ -3100,7 +3113,7 @@ export interface operations {
           [name: string]: unknown;
         };
         content: {
-          'application/json': components['schemas']['Account'];
+          'application/json': components['schemas']['ManagedAccount'];
         };
       };
       /** @description Error */
@@ -4593,6 +4606,14 @@ export interface operations {
       };
     };
     responses: {
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['StaffWarning'];
+        };
+      };
       201: {
         headers: {
           [name: string]: unknown;

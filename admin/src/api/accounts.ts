@@ -1,14 +1,14 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type {
-  Account,
   InviteRequest,
+  ManagedAccount,
   PasswordLink,
   UpdateAccountRequest,
 } from '../../../src/api/schema';
 import { api, readBody } from './client';
 
 /** Every account within the caller's scope. */
-export function useAccountsQuery(): UseQueryResult<Account[]> {
+export function useAccountsQuery(): UseQueryResult<ManagedAccount[]> {
   return useQuery({ queryKey: ['accounts'], queryFn: () => readBody(api.GET('/staff/accounts')) });
 }
 

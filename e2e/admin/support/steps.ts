@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 
 import type { BackOffice } from './BackOffice';
@@ -36,6 +37,13 @@ export async function draftGasLeak(backOffice: BackOffice) {
   });
   await backOffice.getField('Consigne').selectOption('shelterIndoors');
   await backOffice.clickButton('Centre de la commune');
+}
+
+export async function publishWithLostResponse(backOffice: BackOffice, path: string) {
+  await backOffice.page.route(path, route => route.fetch().then(() => route.abort()), { times: 1 });
+  await backOffice.clickButton('Voir l’aperçu');
+  await backOffice.clickButton(/^Publier/);
+  await expect(backOffice.getByRole('alert')).toContainText('Le serveur ne répond pas');
 }
 
 /** From the empty article form. */

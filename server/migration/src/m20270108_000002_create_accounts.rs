@@ -9,6 +9,7 @@ CREATE TABLE account (
     municipality_id text REFERENCES municipality,
     password_hash text,
     is_disabled boolean NOT NULL DEFAULT false,
+    version integer NOT NULL DEFAULT 1,
     CHECK ((role = 'admin') = (municipality_id IS NULL))
 );
 CREATE INDEX ON account (municipality_id);

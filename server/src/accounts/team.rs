@@ -15,6 +15,7 @@ use super::sessions::revoke_sessions;
 use super::staff::Staff;
 use super::types::{InviteRequest, PasswordLink, UpdateAccountRequest};
 use super::validation::{validate_email, validate_identifier, validate_municipality};
+use crate::common::version::get_next_version;
 use crate::error::{AppError, AppResult, ErrorCode};
 use crate::settings::Settings;
 
@@ -72,6 +73,7 @@ pub async fn create_account(
         municipality_id: Set(validate_municipality(db, role, municipality_id).await?),
         password_hash: Set(password_hash),
         is_disabled: Set(false),
+        version: Set(1),
     };
     account
         .insert(db)
@@ -123,6 +125,7 @@ pub async fn update_account(
     let current = lock_managed_account(db, staff, id).await?;
     let municipality_id = request.municipality_id.or(current.municipality_id.clone());
     authorize_management(staff, request.role, municipality_id.as_deref())?;
+    let version = get_next_version(current.version, request.version)?;
     let updated = account::Model {
         email: validate_email(request.email.as_deref())?,
         role: request.role,
@@ -141,7 +144,7 @@ pub async fn update_account(
         ));
     }
 
-    let updated = account::ActiveModel::from(updated)
+    let updated = account::ActiveModel::from(account::Model { version, ..updated })
         .reset_all()
         .update(db)
         .await?;

@@ -7,7 +7,9 @@ use uuid::Uuid;
 
 use super::staff::Staff;
 use super::team;
-use super::types::{Account, AccountFilter, InviteRequest, PasswordLink, UpdateAccountRequest};
+use super::types::{
+    AccountFilter, InviteRequest, ManagedAccount, PasswordLink, UpdateAccountRequest,
+};
 use crate::error::AppResult;
 use crate::http::extract::{Json, Path, Query};
 use crate::state::AppState;
@@ -23,16 +25,18 @@ pub fn routes() -> OpenApiRouter<AppState> {
     get,
     path = "/staff/accounts",
     params(AccountFilter),
-    responses((status = 200, body = Vec<Account>))
+    responses((status = 200, body = Vec<ManagedAccount>))
 )]
 async fn list_accounts(
     staff: Staff,
     State(state): State<AppState>,
     Query(filter): Query<AccountFilter>,
-) -> AppResult<Json<Vec<Account>>> {
+) -> AppResult<Json<Vec<ManagedAccount>>> {
     let accounts =
         team::list_accounts(&state.db, &staff, filter.municipality_id.as_deref()).await?;
-    Ok(Json(accounts.into_iter().map(Account::from).collect()))
+    Ok(Json(
+        accounts.into_iter().map(ManagedAccount::from).collect(),
+    ))
 }
 
 /// Creates an account with no password, and the link that sets it.
@@ -59,14 +63,14 @@ async fn invite_account(
     path = "/staff/accounts/{id}",
     params(("id" = Uuid, Path)),
     request_body = UpdateAccountRequest,
-    responses((status = 200, body = Account))
+    responses((status = 200, body = ManagedAccount))
 )]
 async fn update_account(
     staff: Staff,
     State(state): State<AppState>,
     Path(id): Path<Uuid>,
     Json(request): Json<UpdateAccountRequest>,
-) -> AppResult<Json<Account>> {
+) -> AppResult<Json<ManagedAccount>> {
     let transaction = state.db.begin().await?;
     let account = team::update_account(&transaction, &staff, id, request).await?;
     transaction.commit().await?;

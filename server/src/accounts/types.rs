@@ -34,6 +34,23 @@ impl From<account::Model> for Account {
     }
 }
 
+/// An account, as its managers see it.
+#[derive(Serialize, ToSchema)]
+pub struct ManagedAccount {
+    #[serde(flatten)]
+    account: Account,
+    version: i32,
+}
+
+impl From<account::Model> for ManagedAccount {
+    fn from(account: account::Model) -> Self {
+        Self {
+            version: account.version,
+            account: account.into(),
+        }
+    }
+}
+
 #[derive(Deserialize, ToSchema)]
 pub struct SignInRequest {
     pub identifier: String,
@@ -75,6 +92,7 @@ pub struct InviteRequest {
 #[derive(Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct UpdateAccountRequest {
+    pub version: i32,
     /// Absent, null or blank removes the address.
     pub email: Option<String>,
     pub role: Role,

@@ -44,12 +44,12 @@ async fn list_warnings(
     Ok(Json(warnings.collect()))
 }
 
-/// Publishes one warning to one or more municipalities.
+/// Publishes a warning. A replay of the same `id` answers 200 with the stored warning.
 #[utoipa::path(
     post,
     path = "/staff/warnings",
     request_body = CreateWarningRequest,
-    responses((status = 201, body = StaffWarning))
+    responses((status = 201, body = StaffWarning), (status = 200, body = StaffWarning))
 )]
 async fn publish_warning(
     staff: Staff,
@@ -59,8 +59,12 @@ async fn publish_warning(
     let transaction = state.db.begin().await?;
     let outcome = service::publish_warning(&transaction, &staff, request).await?;
     commit_and_refresh(&state, transaction).await?;
-    let warning = StaffWarning::new(outcome.warning, &staff);
-    Ok((StatusCode::CREATED, Json(warning)))
+    let status = if outcome.is_replay {
+        StatusCode::OK
+    } else {
+        StatusCode::CREATED
+    };
+    Ok((status, Json(StaffWarning::new(outcome.warning, &staff))))
 }
 
 /// Tells what publishing this warning would send.
@@ -146,5 +150,8 @@ async fn build_warning_preview(
     let warning = &outcome.warning;
     let is_in_force =
         warning.level > WarningLevel::Green && warning.valid_from <= get_current_time();
-    build_preview(state, &outcome.notifications, is_in_force).await
+    Ok(NotificationPreview {
+        is_replay: outcome.is_replay,
+        ..build_preview(state, &outcome.notifications, is_in_force).await?
+    })
 }

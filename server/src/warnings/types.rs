@@ -48,6 +48,8 @@ pub struct StaffWarning {
 #[derive(Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct CreateWarningRequest {
+    /// A client UUID, which makes the request idempotent.
+    pub id: Option<Uuid>,
     pub municipality_ids: Vec<String>,
     pub kind: WarningKind,
     pub hazard: Hazard,

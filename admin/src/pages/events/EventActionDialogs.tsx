@@ -12,6 +12,7 @@ import {
   updateEventWording,
 } from '../../api/events';
 import { useConfirmNotification } from '../../components/alerts/useConfirmNotification';
+import { usePublication } from '../../components/alerts/usePublication';
 import { BilingualField } from '../../components/form/BilingualField';
 import { FormDialog } from '../../components/form/FormDialog';
 import { LocalizedTexts } from '../../components/form/LocalizedTexts';
@@ -28,7 +29,6 @@ import {
   type ImpactValues,
   type WordingValues,
 } from './EventFields';
-import { usePublication } from './usePublication';
 
 interface EventDialogProps {
   edited: EditedItem<Event>;

@@ -6,6 +6,7 @@ import type { CreateEventRequest, EventCategory } from '../../../../src/api/sche
 import { useContentQuery, useSharedContentQuery } from '../../api/content';
 import { createEvent, previewEvent } from '../../api/events';
 import { CRISIS_SYMBOLS } from '../../components/alerts/symbols';
+import { usePublication } from '../../components/alerts/usePublication';
 import { SegmentedField, SelectField } from '../../components/form/ChoiceFields';
 import { FormDialog } from '../../components/form/FormDialog';
 import {
@@ -30,7 +31,6 @@ import {
   type ImpactValues,
   type WordingValues,
 } from './EventFields';
-import { usePublication } from './usePublication';
 
 interface EventValues extends WordingValues, ImpactValues, PositionValues {
   category: EventCategory;

@@ -2,14 +2,15 @@ import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner';
-import type { Account, PasswordLink, Role } from '../../../../src/api/schema';
+import type { ManagedAccount, PasswordLink, Role } from '../../../../src/api/schema';
 import { inviteAccount, updateAccount } from '../../api/accounts';
 import { SegmentedField, SelectField } from '../../components/form/ChoiceFields';
 import { FormDialog } from '../../components/form/FormDialog';
 import { TextField } from '../../components/form/TextField';
+import { Notice } from '../../components/ui/Notice';
 import { useAccount } from '../../hooks/useAccount';
 import { useFormatters } from '../../hooks/useFormatters';
-import type { ItemDialogProps } from '../../hooks/useItemEditor';
+import { getBaseItem, type ItemDialogProps } from '../../hooks/useItemEditor';
 import { useMunicipalities, useMunicipality } from '../../hooks/useMunicipality';
 import { useSettings } from '../../hooks/useSettings';
 import { getVocabularyOptions } from '../../i18n/vocabularyOptions';
@@ -22,8 +23,21 @@ interface AccountValues {
   municipalityId: string;
 }
 
-interface AccountDialogProps extends ItemDialogProps<Account> {
+interface AccountDialogProps extends ItemDialogProps<ManagedAccount> {
   onInvited: (link: PasswordLink) => void;
+}
+
+function AccountSummary({ account }: { account: ManagedAccount }): ReactElement {
+  const { t } = useTranslation();
+  const { localize } = useFormatters();
+  const municipality = useMunicipalities().find(({ id }) => id === account.municipalityId);
+  const details = [
+    t(`vocabulary.role.${account.role}`),
+    municipality && localize(municipality.name),
+    account.email,
+    account.isDisabled && t('team.status.disabled'),
+  ];
+  return <p className="wrap-anywhere">{details.filter(Boolean).join(' · ')}</p>;
 }
 
 export function AccountDialog({ edited, onClose, onInvited }: AccountDialogProps): ReactElement {
@@ -44,14 +58,18 @@ export function AccountDialog({ edited, onClose, onInvited }: AccountDialogProps
   });
   const role = useWatch({ control: form.control, name: 'role' });
 
-  async function saveAccount({ identifier, email, municipalityId }: AccountValues): Promise<void> {
+  async function saveAccount(
+    { identifier, email, municipalityId }: AccountValues,
+    isOverwrite: boolean,
+  ): Promise<void> {
     const fields = {
       role,
       email: email.trim() || null,
       municipalityId: role === 'admin' ? null : municipalityId,
     };
     if (edited) {
-      await updateAccount(edited.latest.id, { ...fields, isDisabled: edited.latest.isDisabled });
+      const { id, version, isDisabled } = getBaseItem(edited, isOverwrite);
+      await updateAccount(id, { ...fields, version, isDisabled });
       toast.success(t('team.saved'));
     } else {
       onInvited(await inviteAccount({ ...fields, identifier }));
@@ -65,9 +83,11 @@ export function AccountDialog({ edited, onClose, onInvited }: AccountDialogProps
       title={t(opened ? 'team.edit' : 'team.invite')}
       description={opened?.identifier ?? t('team.inviteDescription')}
       submitLabel={t(opened ? 'common.save' : 'team.sendInvitation')}
+      latestVersion={edited && <AccountSummary account={edited.latest} />}
       onSubmit={saveAccount}
       onClose={onClose}
     >
+      {opened && !opened.hasPassword && <Notice>{t('team.invitationRevoked')}</Notice>}
       {!opened && (
         <TextField
           name="identifier"

@@ -9,7 +9,7 @@ import {
 import type { ColumnDef } from '@tanstack/react-table';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Account, PasswordLink, Role } from '../../../../src/api/schema';
+import type { ManagedAccount, PasswordLink, Role } from '../../../../src/api/schema';
 import { createPasswordLink, updateAccount } from '../../api/accounts';
 import type { TileSymbol } from '../../components/alerts/symbols';
 import { Badge } from '../../components/ui/Badge';
@@ -28,7 +28,7 @@ const ROLE_SYMBOLS: Record<Role, TileSymbol> = {
 
 const STATUS_TONES = { active: 'success', invited: 'info', disabled: 'neutral' } as const;
 
-function getStatus({ isDisabled, hasPassword }: Account): keyof typeof STATUS_TONES {
+function getStatus({ isDisabled, hasPassword }: ManagedAccount): keyof typeof STATUS_TONES {
   if (isDisabled) {
     return 'disabled';
   }
@@ -36,7 +36,7 @@ function getStatus({ isDisabled, hasPassword }: Account): keyof typeof STATUS_TO
 }
 
 interface AccountHandlers {
-  onEdit: (account: Account) => void;
+  onEdit: (account: ManagedAccount) => void;
   onLinkCreated: (link: PasswordLink) => void;
 }
 
@@ -44,10 +44,10 @@ function AccountActions({
   account,
   onEdit,
   onLinkCreated,
-}: AccountHandlers & { account: Account }): ReactElement {
+}: AccountHandlers & { account: ManagedAccount }): ReactElement {
   const { t } = useTranslation();
   const { runAction, isPending } = useAction();
-  const { id, identifier: name, email, role, municipalityId, isDisabled } = account;
+  const { id, identifier: name, email, role, municipalityId, isDisabled, version } = account;
   const toggle = isDisabled ? 'enable' : 'disable';
 
   function toggleAccount(): void {
@@ -58,7 +58,8 @@ function AccountActions({
         confirmLabel: t(`team.${toggle}.confirm`),
         variant: isDisabled ? 'primary' : 'danger',
       },
-      execute: () => updateAccount(id, { email, role, municipalityId, isDisabled: !isDisabled }),
+      execute: () =>
+        updateAccount(id, { version, email, role, municipalityId, isDisabled: !isDisabled }),
       successMessage: t(`team.${toggle}.success`),
     });
   }
@@ -99,10 +100,10 @@ function AccountActions({
 export function AccountTable({
   accounts,
   ...handlers
-}: AccountHandlers & { accounts: Account[] }): ReactElement {
+}: AccountHandlers & { accounts: ManagedAccount[] }): ReactElement {
   const { t } = useTranslation();
   const ownId = useAccount().id;
-  const columns: ColumnDef<Account>[] = [
+  const columns: ColumnDef<ManagedAccount>[] = [
     {
       header: t('team.account'),
       accessorKey: 'identifier',

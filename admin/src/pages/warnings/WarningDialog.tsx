@@ -12,7 +12,7 @@ import {
   previewWarningUpdate,
   updateWarning,
 } from '../../api/warnings';
-import { useConfirmNotification } from '../../components/alerts/useConfirmNotification';
+import { usePublication } from '../../components/alerts/usePublication';
 import { SegmentedField, SelectField } from '../../components/form/ChoiceFields';
 import { FormDialog } from '../../components/form/FormDialog';
 import { useHasRole } from '../../hooks/useAccount';
@@ -41,7 +41,7 @@ export function WarningDialog({ edited, onClose }: ItemDialogProps<StaffWarning>
   const { timeZone } = useSettings();
   const municipality = useMunicipality();
   const isAdmin = useHasRole('admin');
-  const confirmNotification = useConfirmNotification('warning');
+  const { id: newWarningId, confirmPublication } = usePublication('warning', onClose);
   const opened = edited?.opened;
   const form = useForm<WarningValues>({
     defaultValues: {
@@ -57,7 +57,7 @@ export function WarningDialog({ edited, onClose }: ItemDialogProps<StaffWarning>
   });
 
   async function publishWarning(request: CreateWarningRequest): Promise<void> {
-    if (await confirmNotification(await previewWarning(request))) {
+    if (await confirmPublication(await previewWarning(request))) {
       await createWarning(request);
       toast.success(t('warnings.published'));
       onClose();
@@ -69,7 +69,7 @@ export function WarningDialog({ edited, onClose }: ItemDialogProps<StaffWarning>
     { level, validFrom, validTo }: CreateWarningRequest,
   ): Promise<void> {
     const request = { version, level, validFrom, validTo };
-    if (await confirmNotification(await previewWarningUpdate(id, request))) {
+    if (await confirmPublication(await previewWarningUpdate(id, request))) {
       await updateWarning(id, request);
       toast.success(t('warnings.updated'));
       onClose();
@@ -80,7 +80,7 @@ export function WarningDialog({ edited, onClose }: ItemDialogProps<StaffWarning>
     const request = toRequest(values, timeZone);
     return edited
       ? publishUpdate(getBaseItem(edited, isOverwrite), request)
-      : publishWarning(request);
+      : publishWarning({ ...request, id: newWarningId });
   }
 
   return (

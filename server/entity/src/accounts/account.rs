@@ -27,6 +27,8 @@ pub struct Model {
     /// `None` until the invitation is accepted.
     pub password_hash: Option<String>,
     pub is_disabled: bool,
+    /// A password change does not increment it.
+    pub version: i32,
 }
 
 #[derive(Clone, Copy, Debug, EnumIter, DeriveRelation)]

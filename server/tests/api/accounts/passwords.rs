@@ -82,7 +82,7 @@ async fn promotion_revokes_the_link_that_an_editor_holds() {
     let (app, _, link) = spawn_with_invitation().await;
     let admin = app.sign_in(Role::Admin, MUNICIPALITY_A).await;
 
-    let promotion = json!({ "role": "admin", "isDisabled": false });
+    let promotion = json!({ "role": "admin", "isDisabled": false, "version": 1 });
     admin
         .put(&get_account_path(&link), promotion)
         .await
@@ -97,7 +97,7 @@ async fn disabling_an_editor_revokes_the_links_that_they_created() {
     let editor_path = get_account_path(&editor.get("/sessions/current").await.json());
     let admin = app.sign_in(Role::Admin, MUNICIPALITY_A).await;
 
-    let update = json!({ "role": "editor", "isDisabled": true });
+    let update = json!({ "role": "editor", "isDisabled": true, "version": 1 });
     admin.put(&editor_path, update).await.assert_status(200);
 
     assert_link_is_invalid(&app, &link).await;

@@ -85,8 +85,9 @@ async fn editor_cannot_grant_more_than_their_own_access() {
     for (role, municipality_id) in [("admin", MUNICIPALITY_A), ("agent", MUNICIPALITY_B)] {
         let invitation =
             json!({ "identifier": "new", "role": role, "municipalityId": municipality_id });
-        let update =
-            json!({ "role": role, "municipalityId": municipality_id, "isDisabled": false });
+        let update = json!({
+            "role": role, "municipalityId": municipality_id, "isDisabled": false, "version": 1
+        });
         editor
             .post("/staff/accounts", invitation)
             .await
@@ -101,8 +102,9 @@ async fn editor_cannot_take_over_an_admin() {
     let admin = app.create_account(Role::Admin, MUNICIPALITY_A).await;
     let editor = app.sign_in(Role::Editor, MUNICIPALITY_A).await;
     let path = format!("/staff/accounts/{}", admin.id);
-    let demotion =
-        json!({ "role": "agent", "municipalityId": MUNICIPALITY_A, "isDisabled": false });
+    let demotion = json!({
+        "role": "agent", "municipalityId": MUNICIPALITY_A, "isDisabled": false, "version": 1
+    });
 
     editor.put(&path, demotion).await.assert_status(403);
     editor
@@ -119,7 +121,10 @@ async fn admin_cannot_disable_their_own_account() {
     let path = format!("/staff/accounts/{}", account.id);
 
     let response = admin
-        .put(&path, json!({ "role": "admin", "isDisabled": true }))
+        .put(
+            &path,
+            json!({ "role": "admin", "isDisabled": true, "version": 1 }),
+        )
         .await;
 
     response.assert_status(403);
@@ -132,7 +137,7 @@ async fn demotion_applies_to_an_open_session() {
     let account = app.create_account(Role::Editor, MUNICIPALITY_A).await;
     let editor = app.sign_in_as(&account).await;
 
-    let demotion = json!({ "role": "agent", "isDisabled": false });
+    let demotion = json!({ "role": "agent", "isDisabled": false, "version": 1 });
     admin
         .put(&format!("/staff/accounts/{}", account.id), demotion)
         .await
@@ -149,9 +154,24 @@ async fn disabling_ends_sessions_permanently() {
     let editor = app.sign_in(Role::Editor, MUNICIPALITY_A).await;
     let path = format!("/staff/accounts/{}", account.id);
 
-    for is_disabled in [true, false] {
-        let update = json!({ "role": "agent", "isDisabled": is_disabled });
+    for (version, is_disabled) in [(1, true), (2, false)] {
+        let update = json!({ "role": "agent", "isDisabled": is_disabled, "version": version });
         editor.put(&path, update).await.assert_status(200);
         assert!(!is_signed_in(&agent).await);
     }
+}
+
+#[tokio::test]
+async fn stale_update_cannot_enable_a_disabled_account() {
+    let app = TestApp::spawn().await;
+    let account = app.create_account(Role::Agent, MUNICIPALITY_A).await;
+    let editor = app.sign_in(Role::Editor, MUNICIPALITY_A).await;
+    let path = format!("/staff/accounts/{}", account.id);
+    let update = json!({ "role": "agent", "isDisabled": true, "version": 1 });
+    editor.put(&path, update).await.assert_status(200);
+
+    let stale_update = json!({ "role": "editor", "isDisabled": false, "version": 1 });
+    let response = editor.put(&path, stale_update).await;
+
+    response.assert_problem(409, "versionConflict");
 }

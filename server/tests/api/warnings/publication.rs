@@ -1,5 +1,6 @@
 use entity::accounts::Role;
 use serde_json::json;
+use uuid::Uuid;
 
 use crate::support::*;
 
@@ -156,4 +157,33 @@ async fn a_withdrawn_warning_cannot_be_edited_back_into_force() {
         app.get_snapshot(MUNICIPALITY_A).await["warnings"],
         json!([])
     );
+}
+
+#[tokio::test]
+async fn a_replayed_id_notifies_once() {
+    let (_app, editor, device) = spawn_alert_fixture().await;
+    let fields = json!({ "id": Uuid::new_v4() });
+    editor.publish_warning(fields.clone()).await;
+
+    let response = editor
+        .post("/staff/warnings", build_warning_request(fields))
+        .await;
+
+    response.assert_status(200);
+    assert_eq!(device.list_notifications().await.len(), 1);
+}
+
+#[tokio::test]
+async fn an_id_that_another_municipality_uses_is_refused() {
+    let app = TestApp::spawn().await;
+    let editor = app.sign_in(Role::Editor, MUNICIPALITY_A).await;
+    let other_editor = app.sign_in(Role::Editor, MUNICIPALITY_B).await;
+    let warning = editor.publish_warning(json!({})).await;
+
+    let fields = json!({ "id": warning["id"], "municipalityIds": [MUNICIPALITY_B] });
+    let response = other_editor
+        .post("/staff/warnings", build_warning_request(fields))
+        .await;
+
+    response.assert_status(403);
 }

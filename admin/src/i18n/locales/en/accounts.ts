@@ -54,6 +54,8 @@ export const accountsMessages: typeof fr = {
     identifierRule: '3 to 64 characters with no spaces or accents, such as first.last.',
     email: 'Email (optional)',
     emailHint: 'Receives password links, pending reports and crisis changes.',
+    invitationRevoked:
+      'A change cancels this person’s invitation link. Create a new one afterwards with the padlock button.',
     invalidEmail: 'This email address is not valid.',
     role: 'Role',
     roleHint: {

@@ -96,6 +96,8 @@ export const eventsMessages: typeof fr = {
         'The event is published, without any change that you made since. Update it on the Events page, or keep your text to publish a second event.',
       eventUpdate:
         'The update is published, without any change that you made since. Keep your text to publish a second update.',
+      warning:
+        'The warning was published, without any change that you made since. Edit it in the list, or keep your text to publish a second warning.',
       keepDraft: 'Keep my text',
     },
     silentReason: {

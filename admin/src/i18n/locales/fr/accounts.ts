@@ -55,6 +55,8 @@ export const accountsMessages = {
     email: 'E-mail (facultatif)',
     emailHint:
       'Reçoit les liens de mot de passe, les signalements à valider et les changements de crise.',
+    invitationRevoked:
+      'Toute modification annule le lien d’invitation de cette personne. Créez-en ensuite un nouveau avec le bouton cadenas.',
     invalidEmail: 'Cette adresse e-mail n’est pas valide.',
     role: 'Rôle',
     roleHint: {

@@ -99,6 +99,8 @@ export const eventsMessages = {
         'L’événement est publié, sans les changements que vous auriez faits depuis. Mettez-le à jour dans la page Événements, ou gardez votre saisie pour en publier un second.',
       eventUpdate:
         'La mise à jour est publiée, sans les changements que vous auriez faits depuis. Gardez votre saisie pour en publier une seconde.',
+      warning:
+        'La vigilance a été publiée, sans les changements que vous auriez faits depuis. Modifiez-la dans la liste, ou gardez votre saisie pour en publier une seconde.',
       keepDraft: 'Garder ma saisie',
     },
     silentReason: {

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { NotificationPreview } from '../../../../src/api/schema';
-import { useConfirmNotification } from '../../components/alerts/useConfirmNotification';
-import { useConfirm } from '../../components/ui/ConfirmProvider';
 import { createUuid } from '../../lib/uuid';
+import { useConfirm } from '../ui/ConfirmProvider';
+import { useConfirmNotification } from './useConfirmNotification';
 
 interface Publication {
   /** The same for every attempt, so that a retry after a lost response publishes nothing twice. */
@@ -12,7 +12,10 @@ interface Publication {
   confirmPublication: (preview: NotificationPreview) => Promise<boolean>;
 }
 
-export function usePublication(subject: 'event' | 'eventUpdate', onClose: () => void): Publication {
+export function usePublication(
+  subject: 'event' | 'eventUpdate' | 'warning',
+  onClose: () => void,
+): Publication {
   const { t } = useTranslation();
   const requestConfirmation = useConfirm();
   const confirmNotification = useConfirmNotification(subject);
