@@ -133,4 +133,21 @@ test.describe('during an exercise', () => {
     );
     await expect(backOffice.getByRole('button', 'Terminer l’exercice')).toBeDisabled();
   });
+
+  test('"end the exercise" is refused when a real crisis is declared during its request', async ({
+    staff,
+    openBackOffice,
+  }) => {
+    const backOffice = await openBackOffice();
+    await backOffice.page.route(`/staff/municipalities/${BERRE.id}/crisis`, async route => {
+      await setCrisis(staff, BERRE.id, { level: 'active', isExercise: false });
+      await route.continue();
+    });
+    await backOffice.clickButton('Terminer l’exercice');
+
+    await backOffice.dialog.getByRole('button', { name: 'Terminer l’exercice' }).click();
+
+    await expect(backOffice.dialog).toContainText('Une crise réelle a été déclarée');
+    expect((await fetchSnapshot(staff, BERRE.id)).crisisActive).toBe(true);
+  });
 });

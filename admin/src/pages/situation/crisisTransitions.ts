@@ -8,7 +8,8 @@ export const TRANSITION_REQUESTS = {
   lowerCrisis: { level: 'watch' },
   endCrisis: { level: 'none' },
   startExercise: { level: 'active', isExercise: true },
-  endExercise: { level: 'none' },
+  // With `isExercise`, the server refuses to end a real crisis that this page has not received yet.
+  endExercise: { level: 'none', isExercise: true },
   replaceExercise: { level: 'active', isExercise: false },
 } satisfies Record<string, CrisisRequest>;
 

@@ -22,7 +22,8 @@ export const errorsMessages: typeof fr = {
     crisisRequired: 'An agent publishes events only while the crisis cell is active.',
     eventClosed: 'This event has already ended.',
     outsideMunicipality: 'This point is outside the municipality.',
-    realCrisisActive: 'An exercise cannot start during a real crisis.',
+    realCrisisActive:
+      'A real crisis has been declared, so no exercise is running. Nothing was changed.',
   },
   errorPages: {
     backHome: 'Back to the start page',

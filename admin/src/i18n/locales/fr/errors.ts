@@ -22,7 +22,8 @@ export const errorsMessages = {
       'Un agent ne publie des événements que lorsque la cellule de crise est activée.',
     eventClosed: 'Cet événement est déjà terminé.',
     outsideMunicipality: 'Ce point est hors de la commune.',
-    realCrisisActive: 'Un exercice ne peut pas commencer pendant une crise réelle.',
+    realCrisisActive:
+      'Une crise réelle a été déclarée : aucun exercice n’est en cours. Rien n’a été modifié.',
   },
   errorPages: {
     backHome: 'Retour à l’accueil',
