@@ -18,6 +18,7 @@ import {
   createForestBulletin,
   expireSessions,
   importForestBulletin,
+  registerDevice,
   SHELTER,
   submitReport,
 } from '../../support/testData';
@@ -134,8 +135,11 @@ async function visitEmptyPages(context: TourContext) {
 async function visitFilledPages(context: TourContext) {
   await createDemoContent(context.staff, BERRE.id);
   await createCrisisData(context);
+  const { url, headers } = await registerDevice(context.server);
+  const deviceStream = await fetch(`${url}/notifications/stream`, { headers });
   await context.backOffice.page.reload();
   await context.inspectView('situation');
+  await deviceStream.body?.cancel();
   await importForestBulletin(context.server, subDays(new Date(), 5));
   await inspectSections(context);
 }
