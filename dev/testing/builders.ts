@@ -33,6 +33,7 @@ export function buildSnapshot(overrides: Partial<Snapshot> = {}): Snapshot {
     events: [],
     reports: [],
     shelters: [],
+    unsafeShelterIds: [],
     ...overrides,
     crisisActive: overrides.crisisLevel === 'active',
   };

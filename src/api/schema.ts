@@ -1839,6 +1839,11 @@ export interface components {
       /** Format: int64 */
       revision: number;
       shelters: components['schemas']['Shelter'][];
+      /**
+       * @description The shelters inside the zone of a real open event. An event of another municipality counts
+       *     within a minute.
+       */
+      unsafeShelterIds: string[];
       /** @description Current and upcoming, the highest level first. */
       warnings: components['schemas']['Warning'][];
     };

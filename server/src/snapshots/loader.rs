@@ -20,7 +20,9 @@ use crate::events::{Event, list_public_events};
 use crate::notifications::{NotificationContent, SubjectId, list_current_notifications};
 use crate::public_page::{PublicPage, load_linked_articles};
 use crate::reports::{PublicReport, list_public_reports};
-use crate::shelters::{Shelter, list_shelters};
+use crate::shelters::{
+    EventZone, Shelter, list_event_zones, list_shelters, list_unsafe_shelter_ids,
+};
 use crate::state::AppState;
 use crate::warnings::{Warning, find_highest_by_series, list_unexpired_warnings};
 
@@ -31,6 +33,7 @@ struct SnapshotRows {
     events: HashMap<String, Vec<Event>>,
     reports: HashMap<String, Vec<PublicReport>>,
     shelters: HashMap<String, Vec<Shelter>>,
+    event_zones: Vec<EventZone>,
     notifications: HashMap<SubjectId, notification::Model>,
     linked_articles: Vec<StaffArticle>,
 }
@@ -100,6 +103,7 @@ async fn load_rows(
         events: group_by_key(events, |event| event.municipality_id.clone()),
         reports: list_public_reports(db, &ids, now).await?,
         shelters: group_by_key(shelters, |shelter| shelter.municipality_id.clone()),
+        event_zones: list_event_zones(db).await?,
         notifications: list_current_notifications(db, &subject_ids).await?,
     })
 }
@@ -117,6 +121,7 @@ fn build_entry(
         .collect();
     let events = rows.events.remove(&row.id).unwrap_or_default();
     let notifications = build_notifications(rows, &warnings, &events, time_zone);
+    let shelters = rows.shelters.remove(&row.id).unwrap_or_default();
 
     let snapshot = Snapshot {
         municipality_id: row.id.clone(),
@@ -133,7 +138,8 @@ fn build_entry(
             .collect(),
         events,
         reports: rows.reports.remove(&row.id).unwrap_or_default(),
-        shelters: rows.shelters.remove(&row.id).unwrap_or_default(),
+        unsafe_shelter_ids: list_unsafe_shelter_ids(&shelters, &rows.event_zones),
+        shelters,
     };
     let started_warnings = warnings.iter().filter(|warning| warning.valid_from <= now);
     let municipality = Municipality {

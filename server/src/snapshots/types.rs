@@ -3,6 +3,7 @@ use entity::alerts::WarningLevel;
 use entity::territory::CrisisLevel;
 use serde::Serialize;
 use utoipa::ToSchema;
+use uuid::Uuid;
 
 use crate::common::localized_text::LocalizedText;
 use crate::events::Event;
@@ -53,4 +54,7 @@ pub struct Snapshot {
     pub events: Vec<Event>,
     pub reports: Vec<PublicReport>,
     pub shelters: Vec<Shelter>,
+    /// The shelters inside the zone of a real open event. An event of another municipality counts
+    /// within a minute.
+    pub unsafe_shelter_ids: Vec<Uuid>,
 }

@@ -124,6 +124,7 @@ export const snapshotSchema: Schema<Snapshot> = v.object({
   events: v.array(eventSchema),
   reports: v.array(publicReportSchema),
   shelters: v.array(shelterSchema),
+  unsafeShelterIds: v.array(v.string()),
 });
 
 export const heartbeatSchema: Schema<Heartbeat> = v.object({

@@ -9,10 +9,10 @@ import { ShelterRow } from '../map/MapRows';
 
 export function EventShelters({ event }: { event: Event }): ReactElement | null {
   const { t } = useTranslation();
-  const { shelters, openEvents } = useAlerts(event.municipalityId);
+  const { safeShelters, openEvents } = useAlerts(event.municipalityId);
   const position = usePosition();
   const suggestions = filterSheltersForEvent(
-    suggestShelters(shelters, openEvents, position),
+    suggestShelters(safeShelters, openEvents, position),
     event,
   );
   if (suggestions.length === 0) {

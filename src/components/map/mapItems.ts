@@ -24,7 +24,7 @@ export function getMapSections(alerts: Alerts, position: Coordinates | null): Ma
   if (!alerts.isMapActive) {
     return [];
   }
-  const shelters = suggestShelters(alerts.shelters, alerts.openEvents, position);
+  const shelters = suggestShelters(alerts.safeShelters, alerts.openEvents, position);
   const sections: MapSection[] = [
     { key: 'openEvents', data: alerts.openEvents.map(value => ({ type: 'event', value })) },
     { key: 'shelters', data: shelters.map(value => ({ type: 'shelter', value })) },

@@ -133,6 +133,14 @@ describe('during a warning or a crisis', () => {
     expect(screen.getByRole('heading', { name: 'Gas leak' })).toBeOnTheScreen();
   });
 
+  it('leaves out a shelter that the zone of a neighbouring event reaches', async () => {
+    const shelter = buildShelter();
+
+    await openMapInCrisis({ events: [], shelters: [shelter], unsafeShelterIds: [shelter.id] });
+
+    expect(getMarkerLabels()).toEqual([]);
+  });
+
   it('describes a shelter from its marker', async () => {
     await openMapInCrisis({ events: [], shelters: [buildShelter()] });
 

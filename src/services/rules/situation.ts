@@ -39,6 +39,8 @@ export interface Alerts {
   endedEvents: Event[];
   reports: PublicReport[];
   shelters: Shelter[];
+  /** Those outside the zone of every real event, in any municipality. */
+  safeShelters: Shelter[];
 }
 
 export type SnapshotVersion = Pick<Snapshot, 'revision' | 'confirmedAt'>;
@@ -73,6 +75,7 @@ export function getAlerts(snapshot: Snapshot | undefined, now: number): Alerts {
     endedEvents: getEndedEvents(events, now),
     reports,
     shelters,
+    safeShelters: shelters.filter(({ id }) => !snapshot?.unsafeShelterIds.includes(id)),
   };
 }
 

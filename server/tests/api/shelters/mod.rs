@@ -145,3 +145,33 @@ async fn a_shelter_opened_before_an_exercise_is_not_closed_by_its_end() {
 
     assert_eq!(list_public_shelters(&app).await[0]["status"], "full");
 }
+
+/// Publishes an event in municipality B, 8 km from a shelter of A, and tells whether A flags it.
+async fn is_unsafe_with_neighbouring_zone(radius_meters: u32) -> bool {
+    let (app, editor, _) = spawn_alert_fixture().await;
+    let (shelter, _) = create_shelter(&editor).await;
+    let request =
+        build_event_request(json!({ "lng": POSITION_IN_B.lng, "radiusMeters": radius_meters }));
+    let neighbour = app.sign_in(Role::Editor, MUNICIPALITY_B).await;
+    neighbour
+        .post(
+            &format!("/staff/municipalities/{MUNICIPALITY_B}/events"),
+            request,
+        )
+        .await
+        .assert_status(201);
+
+    app.run_job("rebuild_snapshots").await;
+
+    app.get_snapshot(MUNICIPALITY_A).await["unsafeShelterIds"] == json!([shelter["id"]])
+}
+
+#[tokio::test]
+async fn a_shelter_inside_the_zone_of_a_neighbouring_event_is_unsafe() {
+    assert!(is_unsafe_with_neighbouring_zone(9000).await);
+}
+
+#[tokio::test]
+async fn a_shelter_beyond_the_zone_of_a_neighbouring_event_is_safe() {
+    assert!(!is_unsafe_with_neighbouring_zone(7000).await);
+}
