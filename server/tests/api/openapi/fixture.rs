@@ -5,7 +5,7 @@ use vigie_server::common::token::generate_token;
 
 use super::operation::{Operation, list_operations};
 use super::request::{ResourceIds, build_example_request, send_operation};
-use crate::support::{MUNICIPALITY_A, TestApp, TestClient};
+use crate::support::{MUNICIPALITY_A, ServerProcess, TestApp, TestClient};
 
 /// The operation that creates a resource of each collection, in dependency order.
 const CREATE_OPERATIONS: [(&str, &str); 10] = [
@@ -48,6 +48,12 @@ impl ResourceFixture {
         };
         fixture.create_resources(|_| true).await;
         fixture
+    }
+
+    /// Sends all later requests of the admin and the device to `process`.
+    pub fn connect_to(&mut self, process: &ServerProcess) {
+        self.admin = TestClient::new(process.address, self.admin.token.as_deref());
+        self.device = TestClient::new(process.address, self.device.token.as_deref());
     }
 
     pub fn get_authorized_client(&self, operation: &Operation) -> &TestClient {

@@ -8,6 +8,7 @@ use uuid::Uuid;
 use super::fixture::ResourceFixture;
 use super::operation::list_operations;
 use super::request::{build_example_request, send_operation};
+use crate::support::ServerProcess;
 
 const SEED: u64 = 1;
 const MUTATIONS_PER_OPERATION: usize = 25;
@@ -72,6 +73,8 @@ fn sample_mutations(request: &Value, rng: &mut StdRng) -> Vec<(String, Value)> {
 #[tokio::test]
 async fn generated_invalid_requests_never_get_a_server_error() {
     let mut fixture = ResourceFixture::spawn().await;
+    let process = ServerProcess::spawn(fixture.app.database.clone(), &[]).await;
+    fixture.connect_to(&process);
     let mut rng = StdRng::seed_from_u64(SEED);
 
     for operation in list_operations() {

@@ -120,7 +120,9 @@ async fn after_a_sigkill_only_the_acknowledged_report_and_its_files_remain() {
     drop(process);
     lock.rollback().await.unwrap();
     expire_grace_period(&app).await;
-    app.run_job("delete_orphan_files").await;
+    app.run_cli(&["run-job", "delete_orphan_files"], "")
+        .await
+        .assert_success();
 
     let device = device.connect_to(&app);
     assert_eq!(
