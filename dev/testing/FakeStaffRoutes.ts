@@ -7,6 +7,7 @@ import { createEmptyResponse, createProblemResponse } from './responses';
 
 export const STAFF_CREDENTIALS = { identifier: 'agent.berre', password: DEMO_PASSWORD };
 export const STAFF_TOKEN = 'staff-token';
+export const DEVICE_TOKEN = 'device-token';
 export const STAFF_REPORTS_PATH = '/staff/municipalities/{id}/reports';
 export const STAFF_EVENTS_PATH = '/staff/municipalities/{id}/events';
 
@@ -59,6 +60,7 @@ export class FakeStaffRoutes {
       return this.hasSession
         ? Response.json({
             token: STAFF_TOKEN,
+            deviceToken: DEVICE_TOKEN,
             expiresAt: getTimeFromNow(12 * 60),
             account: this.account,
           })

@@ -30,6 +30,25 @@ test('signing out ends the session', async ({ openBackOffice }) => {
   expect((await backOffice.page.request.get('/sessions/current')).status()).toBe(401);
 });
 
+test('a stranger at the same address cannot lock a known browser out', async ({
+  openBackOffice,
+}) => {
+  const backOffice = await openBackOffice('contacts');
+  await backOffice.clickButton('Se déconnecter');
+  const stranger = await openBackOffice('', { identifier: null });
+  const guessPassword = async () => {
+    const response = await stranger.page.request.post('/sessions', {
+      data: { identifier: 'editeur.berre', password: 'not the password' },
+    });
+    return response.status();
+  };
+  await expect.poll(guessPassword, { intervals: [0] }).toBe(429);
+
+  await signIn(backOffice, 'editeur.berre', DEMO_PASSWORD);
+
+  await expect(backOffice.getByRole('button', 'Se déconnecter')).toBeVisible();
+});
+
 test('an agent is offered only the pages of their role', async ({ openBackOffice }) => {
   const agent = await openBackOffice('', { identifier: 'agent.berre' });
 

@@ -433,7 +433,7 @@ export interface paths {
     };
     get?: never;
     put?: never;
-    /** Stores the token in an HttpOnly cookie. Requires `X-Requested-With: vigie-admin`. */
+    /** Stores both tokens in HttpOnly cookies. Requires `X-Requested-With: vigie-admin`. */
     post: operations['sign_in_with_cookie'];
     delete?: never;
     options?: never;
@@ -1767,6 +1767,8 @@ export interface components {
     Role: 'agent' | 'editor' | 'admin';
     Session: {
       account: components['schemas']['Account'];
+      /** @description Not a credential. It exempts the next sign-in from the failures of other clients. */
+      deviceToken: string;
       /** Format: date-time */
       expiresAt: string;
       token: string;
@@ -1804,6 +1806,8 @@ export interface components {
       status: components['schemas']['ShelterStatus'];
     };
     SignInRequest: {
+      /** @description From an earlier `Session`. Ignored if invalid. `/sessions/cookie` reads a cookie instead. */
+      deviceToken?: string | null;
       identifier: string;
       password: string;
     };

@@ -7,6 +7,7 @@ mod m20270108_000003_create_content;
 mod m20270108_000004_create_alerts;
 mod m20270108_000005_create_reports;
 mod m20270108_000006_create_bulletins;
+mod m20270108_000007_create_device_tokens;
 
 use sea_orm_migration::MigrationTrait;
 pub use sea_orm_migration::MigratorTrait;
@@ -22,6 +23,7 @@ impl MigratorTrait for Migrator {
             Box::new(m20270108_000004_create_alerts::Migration),
             Box::new(m20270108_000005_create_reports::Migration),
             Box::new(m20270108_000006_create_bulletins::Migration),
+            Box::new(m20270108_000007_create_device_tokens::Migration),
         ]
     }
 }

@@ -2,10 +2,11 @@
 
 mod audit;
 mod command;
+mod cookies;
+mod device_tokens;
 mod password_hashing;
 mod password_routes;
 mod passwords;
-mod session_cookie;
 mod session_routes;
 mod sessions;
 mod staff;
@@ -22,8 +23,8 @@ use crate::jobs::Job;
 use crate::state::AppState;
 
 pub use command::{CreateAccountArgs, run_create_account};
+pub use cookies::SESSION_COOKIE_NAME;
 pub use passwords::enqueue_password_reset;
-pub use session_cookie::SESSION_COOKIE_NAME;
 pub use sessions::create_session;
 pub use staff::Staff;
 pub use team::{NewAccount, create_account};
@@ -45,5 +46,6 @@ pub fn jobs() -> Vec<Job> {
 
 async fn delete_expired_tokens(state: AppState) -> AppResult<()> {
     sessions::delete_expired_sessions(&state.db).await?;
+    device_tokens::delete_expired_device_tokens(&state.db).await?;
     passwords::delete_expired_password_tokens(&state.db).await
 }

@@ -28,10 +28,9 @@ pub fn routes() -> OpenApiRouter<AppState> {
 async fn change_password(
     caller: StaffSession,
     State(state): State<AppState>,
-    address: ClientAddress,
     Json(request): Json<ChangePasswordRequest>,
 ) -> AppResult<StatusCode> {
-    passwords::change_password(&state, caller, address, request).await?;
+    passwords::change_password(&state, caller, request).await?;
     Ok(StatusCode::NO_CONTENT)
 }
 

@@ -11,16 +11,17 @@ use sea_orm::{
 use uuid::Uuid;
 
 use super::audit::{AccountChange, record_account_change};
+use super::device_tokens::revoke_device_tokens;
 use super::password_hashing::hash_password;
 use super::sessions::revoke_sessions;
 use super::staff::{Staff, StaffSession};
 use super::team::{find_enabled_account, lock_account};
+use super::throttle::FailureBucket;
 use super::types::{ChangePasswordRequest, PasswordLink, SetPasswordRequest};
 use super::validation::{normalize_identifier, validate_password};
 use crate::common::timestamp::get_current_time;
 use crate::common::token::{generate_token, hash_token};
 use crate::error::{AppError, AppResult, ErrorCode};
-use crate::http::client_address::ClientAddress;
 use crate::mail::enqueue_password_link_mail;
 use crate::settings::Settings;
 use crate::state::AppState;
@@ -105,22 +106,19 @@ pub async fn set_password(state: &AppState, request: SetPasswordRequest) -> AppR
 pub async fn change_password(
     state: &AppState,
     caller: StaffSession,
-    address: ClientAddress,
     request: ChangePasswordRequest,
 ) -> AppResult<()> {
     let incorrect_password = || AppError::validation("currentPassword", "is incorrect");
     validate_password("newPassword", &request.new_password)?;
     let account::Model {
         id,
-        identifier,
         password_hash: current_hash,
         ..
     } = caller.staff.account;
     let is_correct = state
         .credential_throttle
         .verify_password(
-            address,
-            &identifier,
+            FailureBucket::TokenHash(caller.session.token_hash.clone()),
             &request.current_password,
             current_hash.as_deref(),
         )
@@ -172,7 +170,7 @@ fn find_valid_tokens() -> Select<password_token::Entity> {
     password_token::Entity::find().filter(password_token::Column::ExpiresAt.gt(get_current_time()))
 }
 
-/// Stores `password_hash`, and revokes the account's links and its other sessions.
+/// Stores `password_hash`, and revokes the account's links, device tokens and other sessions.
 async fn replace_password(
     db: &impl ConnectionTrait,
     account: account::Model,
@@ -180,6 +178,8 @@ async fn replace_password(
     retained_session: Option<&session::Model>,
 ) -> AppResult<()> {
     revoke_password_tokens(db, account.id).await?;
+    // Whoever knew the old password could have collected tokens, each with its own attempts.
+    revoke_device_tokens(db, account.id).await?;
     revoke_sessions(db, account.id, retained_session).await?;
     let mut changes = account::ActiveModel::from(account);
     changes.password_hash = Set(Some(password_hash));

@@ -1,11 +1,14 @@
 use axum::extract::State;
 use axum::http::{HeaderMap, StatusCode, header};
-use axum::response::IntoResponse;
+use axum::response::{AppendHeaders, IntoResponse};
 use sea_orm::ModelTrait;
 use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 
-use super::session_cookie::{format_removal_cookie, format_session_cookie, require_csrf_header};
+use super::cookies::{
+    format_device_cookie, format_removal_cookie, format_session_cookie, read_device_cookie,
+    require_csrf_header,
+};
 use super::sessions;
 use super::staff::StaffSession;
 use super::types::{CurrentSession, Session, SignInRequest};
@@ -33,16 +36,17 @@ async fn sign_in(
     address: ClientAddress,
     Json(request): Json<SignInRequest>,
 ) -> AppResult<(StatusCode, Json<Session>)> {
-    let (session, account) = sessions::sign_in(&state, address, request).await?;
+    let outcome = sessions::sign_in(&state, address, request).await?;
     let body = Session {
-        token: session.token,
-        expires_at: session.expires_at,
-        account: account.into(),
+        token: outcome.session.token,
+        expires_at: outcome.session.expires_at,
+        device_token: outcome.device_token,
+        account: outcome.account.into(),
     };
     Ok((StatusCode::CREATED, Json(body)))
 }
 
-/// Stores the token in an HttpOnly cookie. Requires `X-Requested-With: vigie-admin`.
+/// Stores both tokens in HttpOnly cookies. Requires `X-Requested-With: vigie-admin`.
 #[utoipa::path(
     post,
     path = "/sessions/cookie",
@@ -53,23 +57,26 @@ async fn sign_in_with_cookie(
     State(state): State<AppState>,
     address: ClientAddress,
     headers: HeaderMap,
-    Json(request): Json<SignInRequest>,
+    Json(mut request): Json<SignInRequest>,
 ) -> AppResult<impl IntoResponse> {
     require_csrf_header(&headers)?;
-    let (session, account) = sessions::sign_in(&state, address, request).await?;
+    request.device_token = read_device_cookie(&headers);
+    let outcome = sessions::sign_in(&state, address, request).await?;
     let is_https = state.settings.public_url.starts_with("https:")
         || headers
             .get(header::ORIGIN)
             .is_some_and(|origin| origin.as_bytes().starts_with(b"https:"));
-    let cookie = [(
-        header::SET_COOKIE,
-        format_session_cookie(&session.token, is_https),
-    )];
+    let session_cookie = format_session_cookie(&outcome.session.token, is_https);
+    let device_cookie = format_device_cookie(&outcome.device_token, is_https);
+    let cookies = AppendHeaders([
+        (header::SET_COOKIE, session_cookie),
+        (header::SET_COOKIE, device_cookie),
+    ]);
     let body = CurrentSession {
-        expires_at: session.expires_at,
-        account: account.into(),
+        expires_at: outcome.session.expires_at,
+        account: outcome.account.into(),
     };
-    Ok((StatusCode::CREATED, cookie, Json(body)))
+    Ok((StatusCode::CREATED, cookies, Json(body)))
 }
 
 #[utoipa::path(get, path = "/sessions/current", responses((status = 200, body = CurrentSession)))]

@@ -7,7 +7,9 @@ use sea_orm::{
 };
 use uuid::Uuid;
 
+use super::device_tokens::{store_device_token, validate_device_token};
 use super::team::find_enabled_account;
+use super::throttle::FailureBucket;
 use super::types::SignInRequest;
 use super::validation::normalize_identifier;
 use crate::common::timestamp::get_current_time;
@@ -23,12 +25,18 @@ pub struct SessionToken {
     pub expires_at: DateTime<Utc>,
 }
 
+pub struct SignInOutcome {
+    pub session: SessionToken,
+    pub device_token: String,
+    pub account: account::Model,
+}
+
 /// An unknown identifier, a disabled account and a wrong password all fail in the same way.
 pub async fn sign_in(
     state: &AppState,
     address: ClientAddress,
     request: SignInRequest,
-) -> AppResult<(SessionToken, account::Model)> {
+) -> AppResult<SignInOutcome> {
     let invalid_credentials = || {
         AppError::new(
             ErrorCode::InvalidCredentials,
@@ -37,15 +45,16 @@ pub async fn sign_in(
     };
     let identifier = normalize_identifier(&request.identifier);
     let account = find_enabled_account(&identifier).one(&state.db).await?;
+    let account_id = account.as_ref().map(|account| account.id);
+    let device_token = validate_device_token(&state.db, account_id, request.device_token).await?;
+    let bucket = match &device_token {
+        Some(token) => FailureBucket::TokenHash(hash_token(token)),
+        None => FailureBucket::AddressAndIdentifier(address, identifier.clone()),
+    };
     let stored_hash = account.and_then(|account| account.password_hash);
     let is_correct = state
         .credential_throttle
-        .verify_password(
-            address,
-            &identifier,
-            &request.password,
-            stored_hash.as_deref(),
-        )
+        .verify_password(bucket, &request.password, stored_hash.as_deref())
         .await?;
     if !is_correct {
         return Err(invalid_credentials());
@@ -60,8 +69,14 @@ pub async fn sign_in(
         .await?
         .ok_or_else(invalid_credentials)?;
     let session = create_session(&transaction, account.id).await?;
+    let device_token = device_token.unwrap_or_else(generate_token);
+    store_device_token(&transaction, account.id, &device_token).await?;
     transaction.commit().await?;
-    Ok((session, account))
+    Ok(SignInOutcome {
+        session,
+        device_token,
+        account,
+    })
 }
 
 pub async fn create_session(

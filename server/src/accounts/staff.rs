@@ -3,7 +3,7 @@ use axum::http::request::Parts;
 use entity::accounts::{Role, account, session};
 use sea_orm::ActiveEnum;
 
-use super::session_cookie::{read_session_cookie, require_csrf_header};
+use super::cookies::{read_session_cookie, require_csrf_header};
 use super::sessions::find_session;
 use crate::error::{AppError, AppResult, ErrorCode};
 use crate::http::extract::read_bearer_token;

@@ -8,15 +8,23 @@ use crate::error::{AppError, AppResult};
 use crate::http::client_address::ClientAddress;
 
 const WINDOW: Duration = Duration::from_mins(1);
-const FAILURES_PER_ADDRESS_AND_IDENTIFIER: u32 = 5;
+const FAILURES_PER_BUCKET: u32 = 5;
 const FAILURES_PER_ADDRESS: u32 = 20;
 const RESETS_PER_ADDRESS: u32 = 20;
 const LOW_PRIORITY_QUEUE_TIMEOUT: Duration = Duration::from_secs(10);
 
+/// What a failed attempt is counted against.
+#[derive(Hash)]
+pub enum FailureBucket {
+    /// A valid device token or session token of the account, which no stranger shares.
+    TokenHash(Vec<u8>),
+    AddressAndIdentifier(ClientAddress, String),
+}
+
 /// Limits password guessing. No limit applies to an identifier alone, because a stranger could
 /// then lock its owner out, and none depends on whether the identifier exists.
 pub struct CredentialThrottle {
-    identifier_failures: RateLimiter,
+    bucket_failures: RateLimiter,
     address_failures: RateLimiter,
     reset_requests: RateLimiter,
     low_priority_queue: Mutex<()>,
@@ -25,7 +33,7 @@ pub struct CredentialThrottle {
 impl Default for CredentialThrottle {
     fn default() -> Self {
         Self {
-            identifier_failures: RateLimiter::new(FAILURES_PER_ADDRESS_AND_IDENTIFIER, WINDOW),
+            bucket_failures: RateLimiter::new(FAILURES_PER_BUCKET, WINDOW),
             address_failures: RateLimiter::new(FAILURES_PER_ADDRESS, WINDOW),
             reset_requests: RateLimiter::new(RESETS_PER_ADDRESS, WINDOW),
             low_priority_queue: Mutex::new(()),
@@ -37,12 +45,30 @@ impl CredentialThrottle {
     /// An attempt counts as a failure until it succeeds, so concurrent ones cannot pass the limit.
     pub async fn verify_password(
         &self,
-        address: ClientAddress,
-        identifier: &str,
+        bucket: FailureBucket,
         password: &str,
         stored_hash: Option<&str>,
     ) -> AppResult<bool> {
-        self.identifier_failures.acquire((address, identifier))?;
+        self.bucket_failures.acquire(&bucket)?;
+        let is_correct = match bucket {
+            FailureBucket::TokenHash(_) => verify_password(password, stored_hash).await?,
+            FailureBucket::AddressAndIdentifier(address, _) => {
+                self.verify_password_from_address(address, password, stored_hash)
+                    .await?
+            }
+        };
+        if is_correct {
+            self.bucket_failures.release(&bucket);
+        }
+        Ok(is_correct)
+    }
+
+    async fn verify_password_from_address(
+        &self,
+        address: ClientAddress,
+        password: &str,
+        stored_hash: Option<&str>,
+    ) -> AppResult<bool> {
         // An address over its limit may be a carrier NAT that an agent shares. It is not refused,
         // but all such addresses share one Argon2 permit, which leaves the other one free.
         let queue_guard = match self.address_failures.acquire(address) {
@@ -57,11 +83,8 @@ impl CredentialThrottle {
         };
 
         let is_correct = verify_password(password, stored_hash).await?;
-        if is_correct {
-            self.identifier_failures.release((address, identifier));
-            if queue_guard.is_none() {
-                self.address_failures.release(address);
-            }
+        if is_correct && queue_guard.is_none() {
+            self.address_failures.release(address);
         }
         Ok(is_correct)
     }

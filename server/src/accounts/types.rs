@@ -52,9 +52,12 @@ impl From<account::Model> for ManagedAccount {
 }
 
 #[derive(Deserialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
 pub struct SignInRequest {
     pub identifier: String,
     pub password: String,
+    /// From an earlier `Session`. Ignored if invalid. `/sessions/cookie` reads a cookie instead.
+    pub device_token: Option<String>,
 }
 
 #[derive(Serialize, ToSchema)]
@@ -62,6 +65,8 @@ pub struct SignInRequest {
 pub struct Session {
     pub token: String,
     pub expires_at: DateTime<Utc>,
+    /// Not a credential. It exempts the next sign-in from the failures of other clients.
+    pub device_token: String,
     pub account: Account,
 }
 

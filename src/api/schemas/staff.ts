@@ -5,6 +5,7 @@ import { NOTIFICATION_CHANNELS } from './notifications';
 
 export const sessionSchema: Schema<Session> = v.object({
   token: v.string(),
+  deviceToken: v.string(),
   expiresAt: timestampSchema,
   account: v.object({
     id: v.string(),

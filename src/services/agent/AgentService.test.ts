@@ -1,6 +1,7 @@
 import { BERRE } from '../../../dev/demo/municipalities';
 import { FakeServer } from '../../../dev/testing/FakeServer';
 import {
+  DEVICE_TOKEN,
   FakeStaffRoutes,
   STAFF_CREDENTIALS,
   STAFF_REPORTS_PATH,
@@ -76,8 +77,19 @@ it('signs out with no network', async () => {
   expect(getSessionStatus()).toBe('signedOut');
 });
 
-it('removes the token when the user erases their data', async () => {
+it('sends the device token again after a sign-out and a restart', async () => {
+  await phone.runtime.agent.signOut();
+  await phone.restart();
+
+  await phone.runtime.agent.signIn(STAFF_CREDENTIALS);
+
+  const [, request] = server.getRequests('POST', '/sessions');
+  expect(await request.json()).toEqual({ ...STAFF_CREDENTIALS, deviceToken: DEVICE_TOKEN });
+});
+
+it('removes both tokens when the user erases their data', async () => {
   await phone.runtime.eraseData();
 
+  expect(getStoredText(phone.platform.keychain)).not.toContain(DEVICE_TOKEN);
   expect(getStoredText(phone.platform.keychain)).not.toContain(STAFF_TOKEN);
 });

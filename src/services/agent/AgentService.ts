@@ -12,7 +12,9 @@ import type { ServiceContext } from '../ServiceContext';
 import type { SnapshotService } from '../SnapshotService';
 import { ReviewQueue } from './ReviewQueue';
 
-const KEYCHAIN_KEY = 'agentSession';
+const SESSION_KEY = 'agentSession';
+/** Outlives the session, so that a stranger's failed sign-ins do not throttle this phone. */
+const DEVICE_TOKEN_KEY = 'agentDeviceToken';
 
 const storedSessionSchema = v.pipe(v.string(), v.parseJson(), sessionSchema);
 
@@ -41,16 +43,19 @@ export class AgentService {
   }
 
   /** Called after `dataErased` was dispatched. */
-  eraseData(): Promise<void> {
-    return this.signOut();
+  async eraseData(): Promise<void> {
+    await this.signOut();
+    await this.context.platform.keychain.removeItem(DEVICE_TOKEN_KEY).catch(logUnexpectedError);
   }
 
   async signIn(request: SignInRequest): Promise<void> {
     const { api, platform } = this.context;
-    const session = await postSession(api, request);
+    const deviceToken = await platform.keychain.getItem(DEVICE_TOKEN_KEY).catch(logUnexpectedError);
+    const session = await postSession(api, { ...request, deviceToken: deviceToken ?? undefined });
     // Without the keychain, the session still works until the app is closed.
+    await platform.keychain.setItem(SESSION_KEY, JSON.stringify(session)).catch(logUnexpectedError);
     await platform.keychain
-      .setItem(KEYCHAIN_KEY, JSON.stringify(session))
+      .setItem(DEVICE_TOKEN_KEY, session.deviceToken)
       .catch(logUnexpectedError);
     this.startSession(session);
   }
@@ -90,7 +95,7 @@ export class AgentService {
 
   private async restoreSession(): Promise<void> {
     const { platform, store } = this.context;
-    const json = await platform.keychain.getItem(KEYCHAIN_KEY).catch(logUnexpectedError);
+    const json = await platform.keychain.getItem(SESSION_KEY).catch(logUnexpectedError);
     const stored = v.safeParse(storedSessionSchema, json);
     if (stored.success) {
       this.startSession(stored.output);
@@ -119,6 +124,6 @@ export class AgentService {
 
   private removeSession(): Promise<void> {
     this.session = null;
-    return this.context.platform.keychain.removeItem(KEYCHAIN_KEY).catch(logUnexpectedError);
+    return this.context.platform.keychain.removeItem(SESSION_KEY).catch(logUnexpectedError);
   }
 }

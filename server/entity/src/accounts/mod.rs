@@ -2,6 +2,7 @@
 
 pub mod account;
 pub mod audit_entry;
+pub mod device_token;
 pub mod outgoing_mail;
 pub mod password_token;
 pub mod session;

@@ -35,6 +35,26 @@ async fn token_is_hidden_from_scripts_and_other_sites() {
 }
 
 #[tokio::test]
+async fn device_cookie_has_the_same_protections_and_lasts_a_year() {
+    let app = spawn_with_agent(&[("PUBLIC_URL", "https://vigie.example")]).await;
+
+    let response = sign_in_with_cookie(&app).await;
+
+    let cookie = response
+        .headers
+        .get_all("set-cookie")
+        .iter()
+        .map(|value| value.to_str().unwrap())
+        .find(|value| value.starts_with("vigie_device="))
+        .unwrap();
+    let (_, attributes) = cookie.split_once("; ").unwrap();
+    assert_eq!(
+        attributes,
+        "HttpOnly; SameSite=Strict; Secure; Path=/; Max-Age=31536000"
+    );
+}
+
+#[tokio::test]
 async fn bearer_sign_in_sets_no_cookie() {
     let app = spawn_with_agent(&[]).await;
 

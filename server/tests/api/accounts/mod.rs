@@ -1,5 +1,6 @@
 mod command;
 mod cookie;
+mod device_tokens;
 mod passwords;
 mod sessions;
 mod team;
