@@ -12,7 +12,6 @@ use serde::Serialize;
 use tokio::sync::watch;
 use tokio_stream::StreamExt;
 use tokio_stream::wrappers::WatchStream;
-use tokio_util::sync::CancellationToken;
 use utoipa::ToSchema;
 
 /// The data of the SSE event `heartbeat`, which is also the keep-alive.
@@ -77,8 +76,8 @@ impl StreamChannel {
     }
 }
 
-impl Subscription {
-    pub fn into_response(self, shutdown: &CancellationToken) -> Response {
+impl IntoResponse for Subscription {
+    fn into_response(self) -> Response {
         let mut sent_etag = None;
         let events = WatchStream::new(self.0).filter_map(move |state| {
             let message = state.message?;
@@ -89,9 +88,6 @@ impl Subscription {
             sent_etag = Some(message.etag.clone());
             Some(message.event.clone())
         });
-        // Each poll locks its token, so streams that shared one would contend for it.
-        let cancelled = shutdown.child_token().cancelled_owned();
-        let events = futures_util::StreamExt::take_until(events, cancelled);
         // Without this header, nginx buffers the response.
         let headers = [("x-accel-buffering", "no")];
         (headers, Sse::new(events.map(Ok::<_, Infallible>))).into_response()
@@ -115,7 +111,7 @@ mod tests {
     /// Subscribes, calls `send` without reading, and returns all that the stream then yields.
     async fn read_stream_after(send: impl FnOnce(&StreamChannel)) -> String {
         let channel = StreamChannel::default();
-        let response = channel.subscribe().into_response(&CancellationToken::new());
+        let response = channel.subscribe().into_response();
         send(&channel);
         drop(channel);
         let body = to_bytes(response.into_body(), usize::MAX).await.unwrap();

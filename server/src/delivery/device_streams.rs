@@ -3,6 +3,7 @@ use std::collections::{HashMap, HashSet};
 use std::sync::Arc;
 
 use entity::alerts::device;
+use indexmap::IndexMap;
 use uuid::Uuid;
 
 use super::channel::{StreamChannel, StreamMessage, Subscription};
@@ -11,9 +12,10 @@ use crate::http::cached_body::compute_etag;
 use crate::notifications::Audience;
 use crate::snapshots::SnapshotSet;
 
-/// The devices that have a notification stream on this replica.
+/// The devices that have a notification stream on this replica, in connection order. That is also
+/// the allocation order of their tasks and sockets, so a broadcast causes fewer cache misses.
 #[derive(Default)]
-pub struct DeviceStreams(HashMap<Uuid, DeviceStream>);
+pub struct DeviceStreams(IndexMap<Uuid, DeviceStream>);
 
 #[derive(Default)]
 struct DeviceStream {
@@ -78,7 +80,7 @@ impl DeviceStreams {
     }
 
     pub fn remove(&mut self, device_id: Uuid) {
-        self.0.remove(&device_id);
+        self.0.swap_remove(&device_id);
     }
 
     pub fn remove_disconnected(&mut self) {

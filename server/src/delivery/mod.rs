@@ -21,8 +21,12 @@ pub async fn start(state: &AppState) -> AppResult<()> {
     // Listening first leaves no gap in which a change is neither loaded nor announced.
     let listener = listener::connect_listener(state).await?;
     refresh_snapshots(state, RefreshScope::All).await?;
-    let task = listener::run_listener(state.clone(), listener);
-    tokio::spawn(state.shutdown.clone().run_until_cancelled_owned(task));
+    let state = state.clone();
+    tokio::spawn(async move {
+        let task = listener::run_listener(state.clone(), listener);
+        state.shutdown.run_until_cancelled(task).await;
+        state.alerts.close_streams();
+    });
     Ok(())
 }
 

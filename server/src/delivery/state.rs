@@ -118,6 +118,11 @@ impl AlertState {
         Ok(())
     }
 
+    /// Ends every open stream, since one would block a graceful shutdown.
+    pub(super) fn close_streams(&self) {
+        *self.lock_streams() = Streams::default();
+    }
+
     pub(super) fn lock_streams(&self) -> MutexGuard<'_, Streams> {
         self.streams.lock().unwrap_or_else(PoisonError::into_inner)
     }

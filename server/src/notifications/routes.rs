@@ -60,7 +60,7 @@ async fn stream_notifications(
     let device = credentials.authenticate(&state).await?;
     confirm_device_snapshots(&state, &device).await?;
     state.alerts.retarget_device(&device.registration)?;
-    Ok(subscription.into_response(&state.shutdown))
+    Ok(subscription.into_response())
 }
 
 /// Sends a notification to this device only. It replaces the previous test notification.

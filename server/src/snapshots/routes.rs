@@ -1,5 +1,5 @@
 use axum::extract::{Request, State};
-use axum::response::Response;
+use axum::response::{IntoResponse, Response};
 use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 
@@ -59,5 +59,5 @@ async fn stream_snapshot(
     Path(id): Path<String>,
 ) -> AppResult<Response> {
     let subscription = state.alerts.subscribe_municipality(&id)?;
-    Ok(subscription.into_response(&state.shutdown))
+    Ok(subscription.into_response())
 }
