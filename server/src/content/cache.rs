@@ -38,7 +38,7 @@ struct CacheState {
 
 /// Answers with the JSON of `load_content`, which is awaited only on a cache miss. The response
 /// reflects every change committed before the request, unless PostgreSQL is unreachable.
-pub async fn serve_cached_content<T: Serialize>(
+pub async fn serve_cached_content<T: Serialize + Send + 'static>(
     state: &AppState,
     request_headers: &HeaderMap,
     key: CacheKey,
@@ -57,7 +57,10 @@ pub async fn serve_cached_content<T: Serialize>(
     let body = match cache.bodies.entry(key) {
         Entry::Occupied(entry) => entry.into_mut(),
         Entry::Vacant(entry) if is_database_reachable => {
-            entry.insert(CachedBody::from_json(&load_content.await?)?)
+            let content = load_content.await?;
+            // Compressing the boundaries of a large territory would stall an async thread.
+            let body = tokio::task::spawn_blocking(move || CachedBody::from_json(&content));
+            entry.insert(body.await??)
         }
         Entry::Vacant(_) => return Err(AppError::unavailable("the content is not cached")),
     };

@@ -8,8 +8,8 @@ use axum::middleware::{Next, from_fn};
 use axum::response::{IntoResponse, Response};
 use tower::ServiceBuilder;
 use tower_http::catch_panic::CatchPanicLayer;
-use tower_http::compression::CompressionLayer;
 use tower_http::compression::predicate::{DefaultPredicate, NotForContentType, Predicate};
+use tower_http::compression::{CompressionLayer, CompressionLevel};
 use tower_http::cors::{AllowHeaders, CorsLayer};
 use tower_http::set_header::SetResponseHeaderLayer;
 use tower_http::timeout::RequestBodyTimeoutLayer;
@@ -45,6 +45,10 @@ pub fn apply_short_stack(router: Router<AppState>) -> Router<AppState> {
 pub fn apply_full_stack(router: Router<AppState>, settings: &Settings) -> Router<AppState> {
     let is_compressible =
         DefaultPredicate::new().and(NotForContentType::const_new("application/pdf"));
+    // At the default level, compression takes two thirds of the CPU time of a CSV export.
+    let compression = CompressionLayer::new()
+        .quality(CompressionLevel::Fastest)
+        .compress_when(is_compressible);
     let set_default_header =
         |name, value| SetResponseHeaderLayer::if_not_present(name, HeaderValue::from_static(value));
     router.layer(
@@ -55,7 +59,7 @@ pub fn apply_full_stack(router: Router<AppState>, settings: &Settings) -> Router
                 "nosniff",
             ))
             .layer(set_default_header(header::CACHE_CONTROL, "no-store"))
-            .layer(CompressionLayer::new().compress_when(is_compressible))
+            .layer(compression)
             .layer(CatchPanicLayer::custom(|_| {
                 AppError::internal("the handler panicked").into_response()
             }))
