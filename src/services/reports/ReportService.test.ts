@@ -74,6 +74,15 @@ describe('durability', () => {
 
     expect(routes.reports).toMatchObject([{ note: 'intact' }]);
   });
+
+  it('sends a queued report when the cached content is corrupt', async () => {
+    await submitReport(phone, { note: 'intact' });
+    storage.values.set('persist:content', '{"shared":');
+
+    await phone.restart({ isOnline: true });
+
+    expect(routes.reports).toMatchObject([{ note: 'intact' }]);
+  });
 });
 
 describe('photo files', () => {
