@@ -54,3 +54,6 @@ export const mapSize = {
 
 /** The list sheet's height, as a share of the map's. */
 export const sheetHeightRatio = { collapsed: 0.26, expanded: 0.66 } as const;
+
+/** Shares of the window's height. They leave the camera an area to fit under a very tall header. */
+export const maxPaddingRatio = { top: 0.3, bottom: 0.4 } as const;

@@ -11,7 +11,7 @@ import { useRootNavigation } from '../../navigation/routes';
 import type { MapPadding, MapViewHandle } from '../../platform/map';
 import { getGeometryBounds } from '../../services/rules/geometry';
 import { size, spacing, useTheme } from '../../theme';
-import { mapSize, sheetHeightRatio } from '../../theme/map';
+import { mapSize, maxPaddingRatio, sheetHeightRatio } from '../../theme/map';
 import { BottomSheet } from '../common';
 import { ExpandableSheet } from './ExpandableSheet';
 import { MapControls } from './MapControls';
@@ -24,8 +24,7 @@ import { createZones } from './markers';
 import { ThemedMap } from './ThemedMap';
 
 /** The space under the header, the controls, and the collapsed list or the status card. */
-function useMapPadding(hasList: boolean): MapPadding {
-  const { top } = useSafeAreaInsets();
+function useMapPadding(headerHeight: number, hasList: boolean): MapPadding {
   const { height } = useWindowDimensions();
   const { fontScale } = useTheme();
   return useMemo(() => {
@@ -33,12 +32,12 @@ function useMapPadding(hasList: boolean): MapPadding {
       ? height * sheetHeightRatio.collapsed
       : mapSize.statusCardHeight * fontScale;
     return {
-      top: top + size.header * fontScale,
+      top: Math.min(headerHeight, height * maxPaddingRatio.top),
       right: spacing.xs,
-      bottom: panelHeight + spacing.lg + size.control,
+      bottom: Math.min(panelHeight + spacing.lg + size.control, height * maxPaddingRatio.bottom),
       left: spacing.xs,
     };
-  }, [top, height, fontScale, hasList]);
+  }, [headerHeight, height, fontScale, hasList]);
 }
 
 interface MunicipalityMapProps {
@@ -54,7 +53,8 @@ export function MunicipalityMap({ municipality, boundary }: MunicipalityMapProps
   const municipalityId = municipality.id;
   const alerts = useAlerts(municipalityId);
   const position = usePosition();
-  const padding = useMapPadding(alerts.isMapActive);
+  const [headerHeight, setHeaderHeight] = useState(insets.top + size.header);
+  const padding = useMapPadding(headerHeight, alerts.isMapActive);
   const mapRef = useRef<MapViewHandle>(null);
   const [isListExpanded, setIsListExpanded] = useState(false);
   const [selectedShelterId, setSelectedShelterId] = useState<string | null>(null);
@@ -91,20 +91,27 @@ export function MunicipalityMap({ municipality, boundary }: MunicipalityMapProps
 
   return (
     <View style={styles.screen}>
-      <ThemedMap
-        ref={mapRef}
-        accessibilityLabel={t('map.label', { municipality: name })}
-        bounds={bounds}
-        padding={padding}
-        boundary={boundary}
-        markers={markers}
-        zones={zones}
-        userPosition={position}
-        onMarkerPress={openItem}
-        style={StyleSheet.absoluteFill}
-      />
-      <View style={[styles.overlay, { paddingTop: insets.top + spacing.sm }]}>
+      <View
+        onLayout={event => setHeaderHeight(event.nativeEvent.layout.height)}
+        style={[styles.header, { paddingTop: insets.top + spacing.sm }]}
+      >
         <MapHeader municipalityId={municipalityId} name={name} isExercise={alerts.isExercise} />
+      </View>
+      {/* Screen readers order sibling views by position. This view starts below the header, so
+          that the header is read first, and the map overflows it to the top of the screen. */}
+      <View collapsable={false} style={styles.body}>
+        <ThemedMap
+          ref={mapRef}
+          accessibilityLabel={t('map.label', { municipality: name })}
+          bounds={bounds}
+          padding={padding}
+          boundary={boundary}
+          markers={markers}
+          zones={zones}
+          userPosition={position}
+          onMarkerPress={openItem}
+          style={[StyleSheet.absoluteFill, { top: -headerHeight }]}
+        />
         <MapControls mapRef={mapRef} bounds={bounds} canReport={alerts.reportingEnabled} />
         {alerts.isMapActive ? (
           <ExpandableSheet
@@ -133,5 +140,6 @@ export function MunicipalityMap({ municipality, boundary }: MunicipalityMapProps
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  overlay: { flex: 1, pointerEvents: 'box-none' },
+  header: { zIndex: 1, pointerEvents: 'box-none' },
+  body: { flex: 1 },
 });

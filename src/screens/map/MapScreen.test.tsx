@@ -105,6 +105,14 @@ describe('during a warning or a crisis', () => {
     ]);
   });
 
+  it('renders the header before the markers', async () => {
+    await openMapInCrisis(markedItems);
+
+    const [firstButton] = screen.getAllByRole('button');
+
+    expect(firstButton).toBe(within(screen.UNSAFE_getByType(MapHeader)).getByRole('button'));
+  });
+
   it('lists every marker too', async () => {
     await openMapInCrisis(markedItems);
 
