@@ -118,18 +118,7 @@ definePhoneScenario(
     ] as const) {
       await staff.POST('/staff/municipalities/{id}/info-items', { params, body });
     }
-    await staff.POST('/staff/municipalities/{id}/contacts', {
-      params,
-      body: {
-        type: 'website',
-        label: LONGEST_TITLE,
-        value: `https://mairie.example/${'page/'.repeat(20)}`,
-      },
-    });
     const phone = await openPhone({ municipalityId: SALON.id });
-    await openTab(phone, 'Contacts');
-    await phone.page.getByRole('link').scrollIntoViewIfNeeded();
-    await captureScreen(phone, 'contacts-long-text');
     await openTab(phone, 'Info');
     await captureScreen(phone, 'info-long-text');
 

@@ -8,16 +8,16 @@ import type { Phone, PhoneOptions } from './phone';
 import type { TestServer } from './server';
 
 const PHONE_VARIANTS = {
-  'fr-light-390': { systemLanguage: 'fr', colorScheme: 'light', width: 390, fontScale: 1 },
-  'en-dark-430': { systemLanguage: 'en', colorScheme: 'dark', width: 430, fontScale: 1 },
-  'en-light-320': { systemLanguage: 'en', colorScheme: 'light', width: 320, fontScale: 1 },
+  'fr-light-390': { systemLanguage: 'fr', colorScheme: 'light', width: 390 },
+  'en-dark-430': { systemLanguage: 'en', colorScheme: 'dark', width: 430 },
+  'en-light-320': { systemLanguage: 'en', colorScheme: 'light', width: 320, height: 568 },
   'fr-dark-320-large': { systemLanguage: 'fr', colorScheme: 'dark', width: 320, fontScale: 2 },
 } as const;
 
 interface ScenarioContext {
   server: TestServer;
   staff: StaffClient;
-  /** Opens a phone with the variant's language, colour scheme, width and text size. */
+  /** Opens a phone with the variant's language, colour scheme, screen size and text size. */
   openPhone: (options?: Partial<PhoneOptions>) => Promise<Phone>;
   /** Returns the text of the variant's language, for locators. */
   selectText: <Text>(french: Text, english: Text) => Text;
