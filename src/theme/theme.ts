@@ -33,7 +33,7 @@ export function createTheme(isDark: boolean, fontScale: number, width: number): 
     isDark,
     colors: isDark ? DARK_COLORS : LIGHT_COLORS,
     tones: isDark ? DARK_TONES : LIGHT_TONES,
-    typography: createTypography(fontScale),
+    typography: createTypography(fontScale, width),
     fontScale: Math.min(fontScale, MAX_FONT_SCALE),
     isLargeText: fontScale >= LARGE_TEXT_FONT_SCALE || scaledWidth < MIN_ROW_LAYOUT_WIDTH,
     isNarrow: scaledWidth < MIN_REGULAR_WIDTH,

@@ -7,6 +7,8 @@ export const FONT_FAMILIES = {
 } as const;
 
 export const MAX_FONT_SCALE = 2;
+/** The window width from which a card holds a 17-letter word of `label` at `MAX_FONT_SCALE`. */
+const MIN_FULL_SCALE_WIDTH = 360;
 
 interface TextVariantStyle {
   fontFamily: string;
@@ -38,7 +40,7 @@ export type Typography = Record<TextVariant, TextVariantStyle>;
  * Applies the system's `fontScale`. Large styles have a lower maximum, as in both platforms' own
  * type scales, so that a long French word still fits a 320-point screen.
  */
-export function createTypography(fontScale: number): Typography {
+export function createTypography(fontScale: number, windowWidth: number): Typography {
   function scaleStyle(
     fontFamily: string,
     fontSize: number,
@@ -50,15 +52,19 @@ export function createTypography(fontScale: number): Typography {
   }
 
   const { title, regular, semiBold } = FONT_FAMILIES;
+  const maxScales =
+    windowWidth < MIN_FULL_SCALE_WIDTH
+      ? { heading: 1.65, label: 1.75, body: 1.85 }
+      : { heading: 1.8, label: MAX_FONT_SCALE, body: MAX_FONT_SCALE };
   return {
     readout: scaleStyle(semiBold, 44, 56, 1),
     display: { ...scaleStyle(title, 28, 36, 1.3), letterSpacing: -0.4 },
     title: { ...scaleStyle(title, 24, 32, 1.45), letterSpacing: -0.3 },
-    heading: { ...scaleStyle(title, 18, 26, 1.8), letterSpacing: -0.2 },
+    heading: { ...scaleStyle(title, 18, 26, maxScales.heading), letterSpacing: -0.2 },
     barTitle: { ...scaleStyle(title, 18, 26, 1.4), letterSpacing: -0.2 },
-    label: scaleStyle(semiBold, 16, 22),
-    bodyLarge: scaleStyle(regular, 16, 24),
-    body: scaleStyle(regular, 15, 22),
+    label: scaleStyle(semiBold, 16, 22, maxScales.label),
+    bodyLarge: scaleStyle(regular, 16, 24, maxScales.label),
+    body: scaleStyle(regular, 15, 22, maxScales.body),
     secondary: scaleStyle(regular, 14, 20),
     secondaryStrong: scaleStyle(semiBold, 14, 20),
     caption: scaleStyle(regular, 12, 16),

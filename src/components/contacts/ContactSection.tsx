@@ -4,6 +4,7 @@ import type { Contact, ContactType } from '../../api/schema';
 import { useContent } from '../../hooks/useContent';
 import { useFormatters } from '../../i18n/useFormatters';
 import { usePlatform } from '../../platform/PlatformContext';
+import { useTheme } from '../../theme';
 import {
   FieldError,
   FrenchLabel,
@@ -28,8 +29,10 @@ function ContactRow({ contact }: { contact: Contact }): ReactElement {
   const { t } = useTranslation();
   const { localize, isTranslationMissing } = useFormatters();
   const { links } = usePlatform();
+  const { isLargeText } = useTheme();
   const [hasFailed, setHasFailed] = useState(false);
   const isPhone = contact.type === 'phone';
+  const actionIcon = isPhone ? undefined : <Icon name="open-in-new" size="sm" color="control" />;
   return (
     <ListRow
       role={isPhone ? 'button' : 'link'}
@@ -38,7 +41,7 @@ function ContactRow({ contact }: { contact: Contact }): ReactElement {
       title={localize(contact.label)}
       subtitle={contact.value}
       maxSubtitleLines={isPhone ? undefined : 1}
-      trailing={isPhone ? undefined : <Icon name="open-in-new" size="sm" color="control" />}
+      trailing={isLargeText ? null : actionIcon}
       onPress={() => void links.openUrl(contact.url).then(isOpened => setHasFailed(!isOpened))}
     >
       {hasFailed ? (

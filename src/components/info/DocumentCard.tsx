@@ -19,7 +19,12 @@ export function DocumentCard({ item, path }: { item: InfoItem; path: string }): 
       <View style={styles.header}>
         {!isLargeText && <Icon name="file-pdf-box" size="xl" tone="navy" />}
         <View style={styles.texts}>
-          <TranslatedText role="heading" variant="heading" tone="navy" text={item.title} />
+          <TranslatedText
+            role="heading"
+            variant={isLargeText ? 'label' : 'heading'}
+            tone="navy"
+            text={item.title}
+          />
           <AppText variant="secondary" tone="navy">
             {t('info.documentKind')}
             {item.sizeBytes !== null && ` · ${formatFileSize(item.sizeBytes)}`}

@@ -8,7 +8,7 @@ import { joinLabels } from '../../i18n/formatText';
 import { getLevelLabel } from '../../i18n/labels';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useRootNavigation } from '../../navigation/routes';
-import { CRISIS_ICON, spacing } from '../../theme';
+import { CRISIS_ICON, spacing, useTheme } from '../../theme';
 import { Badge, type BadgeProps, Card, FrenchLabel, ListRow, parseIconName } from '../common';
 import { getCrisisBadge, getLevelBadge } from '../home/alertSummaries';
 
@@ -42,6 +42,7 @@ function useLiveAlertBadge({ municipalityId, risk }: RiskCardProps): BadgeProps 
 export function RiskCard({ municipalityId, risk }: RiskCardProps): ReactElement {
   const { t } = useTranslation();
   const { localize, isTranslationMissing } = useFormatters();
+  const { isLargeText } = useTheme();
   const navigation = useRootNavigation();
   const badge = useLiveAlertBadge({ municipalityId, risk });
   const title = localize(risk.title);
@@ -56,6 +57,7 @@ export function RiskCard({ municipalityId, risk }: RiskCardProps): ReactElement 
         iconTone={risk.themeId}
         title={title}
         subtitle={summary}
+        trailing={isLargeText ? null : undefined}
         onPress={() =>
           navigation.navigate('Article', { municipalityId, articleId: risk.articleId, phase })
         }
