@@ -168,7 +168,10 @@ definePhoneScenario(
     await getButton(phone, followedTitle).click();
     await getButton(phone, selectText('Suivre une commune', 'Follow a municipality')).click();
     await municipalityRow.click();
-    await phone.page.getByText(selectText('à l’abri', 'Take shelter')).last().waitFor();
+    await phone.page
+      .getByText(/^(Crise|Crisis)$/)
+      .last()
+      .waitFor();
     await captureScreen(phone, 'longest-name-followed');
 
     await backButton.click();

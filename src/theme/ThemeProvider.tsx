@@ -9,8 +9,11 @@ interface ThemeProviderProps {
 
 export function ThemeProvider({ appearance, children }: ThemeProviderProps): ReactElement {
   const systemScheme = useColorScheme();
-  const { fontScale, width } = useWindowDimensions();
+  const { fontScale, width, height } = useWindowDimensions();
   const isDark = (appearance === 'system' ? systemScheme : appearance) === 'dark';
-  const theme = useMemo(() => createTheme(isDark, fontScale, width), [isDark, fontScale, width]);
+  const theme = useMemo(
+    () => createTheme(isDark, fontScale, width, height),
+    [isDark, fontScale, width, height],
+  );
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }

@@ -15,6 +15,8 @@ const LARGE_TEXT_FONT_SCALE = 1.3;
 const MIN_ROW_LAYOUT_WIDTH = 310;
 const MIN_REGULAR_WIDTH = 350;
 
+const MIN_REGULAR_HEIGHT = 650;
+
 export interface Theme {
   isDark: boolean;
   colors: Colors;
@@ -25,9 +27,16 @@ export interface Theme {
   isLargeText: boolean;
   /** True when a row has no room for an icon, a title and a value together. */
   isNarrow: boolean;
+  /** True when decoration must leave the window's height to the content. */
+  isShort: boolean;
 }
 
-export function createTheme(isDark: boolean, fontScale: number, width: number): Theme {
+export function createTheme(
+  isDark: boolean,
+  fontScale: number,
+  width: number,
+  height: number,
+): Theme {
   const scaledWidth = width / fontScale;
   return {
     isDark,
@@ -37,10 +46,13 @@ export function createTheme(isDark: boolean, fontScale: number, width: number): 
     fontScale: Math.min(fontScale, MAX_FONT_SCALE),
     isLargeText: fontScale >= LARGE_TEXT_FONT_SCALE || scaledWidth < MIN_ROW_LAYOUT_WIDTH,
     isNarrow: scaledWidth < MIN_REGULAR_WIDTH,
+    isShort: height < MIN_REGULAR_HEIGHT,
   };
 }
 
-export const ThemeContext = createContext(createTheme(false, 1, MIN_REGULAR_WIDTH));
+export const ThemeContext = createContext(
+  createTheme(false, 1, MIN_REGULAR_WIDTH, MIN_REGULAR_HEIGHT),
+);
 
 export function useTheme(): Theme {
   return useContext(ThemeContext);

@@ -19,6 +19,7 @@ export const size = {
   illustration: 276,
   heroCard: 150,
   pinMap: 280,
+  shortPinMap: 176,
   reviewMap: 200,
   indicatorWidth: 40,
   indicatorHeight: 4,

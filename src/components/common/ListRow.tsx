@@ -39,7 +39,13 @@ export interface ListRowProps extends AccessibilityProps {
 }
 
 function RowIcon({ icon, tone }: { icon: IconName; tone?: ToneName }): ReactElement {
-  return tone ? <IconTile icon={icon} tone={tone} /> : <Icon name={icon} color="textSecondary" />;
+  return tone ? (
+    <View style={styles.tile}>
+      <IconTile icon={icon} tone={tone} />
+    </View>
+  ) : (
+    <Icon name={icon} color="textSecondary" />
+  );
 }
 
 /** Has no horizontal padding: `ListGroup` or the enclosing sheet provides it. */
@@ -64,7 +70,11 @@ export function ListRow({
   const areDetailsStacked = isLargeText || (isNarrow && Boolean(icon ?? leading));
   const details = (value !== undefined || badge !== undefined) && (
     <>
-      {value !== undefined && <AppText variant="secondary">{value}</AppText>}
+      {value !== undefined && (
+        <AppText variant="secondary" style={!areDetailsStacked && styles.inlineValue}>
+          {value}
+        </AppText>
+      )}
       {badge && <Badge {...badge} />}
     </>
   );
@@ -114,7 +124,9 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.md,
   },
+  tile: { alignSelf: 'flex-start' },
   texts: { flex: 1 },
+  inlineValue: { maxWidth: '45%', textAlign: 'right' },
   stackedDetails: { marginTop: spacing.xs },
   children: { marginTop: spacing.sm, gap: spacing.xs },
   disabled: { opacity: opacity.disabled },

@@ -7,7 +7,7 @@ import type { PositionFailure } from '../../platform/location';
 import type { MapViewHandle } from '../../platform/map';
 import { usePlatform } from '../../platform/PlatformContext';
 import { type Coordinates, getGeometryBounds } from '../../services/rules/geometry';
-import { size, spacing } from '../../theme';
+import { createStyles, size, spacing } from '../../theme';
 import { Card, IconButton, Notice } from '../common';
 import { createZones } from '../map/markers';
 import { ThemedMap } from '../map/ThemedMap';
@@ -28,6 +28,7 @@ export function PinMap({
   onChange,
 }: PinMapProps): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const platform = usePlatform();
   const mapRef = useRef<MapViewHandle>(null);
   const boundary = useBoundary(municipalityId);
@@ -109,7 +110,7 @@ export function PinMap({
   );
 }
 
-const styles = StyleSheet.create({
-  card: { flexGrow: 1, minHeight: size.pinMap },
+const useStyles = createStyles(({ isShort }) => ({
+  card: { flexGrow: 1, minHeight: isShort ? size.shortPinMap : size.pinMap },
   locateButton: { position: 'absolute', right: spacing.md, bottom: spacing.md },
-});
+}));

@@ -5,6 +5,7 @@ import { useFreshness } from '../../hooks/useSituation';
 import { useRootNavigation } from '../../navigation/routes';
 import { shadow, size, spacing, useTheme } from '../../theme';
 import { AppText, Badge, BadgeRow, Card, ExerciseBadge, Icon, Touchable } from '../common';
+import { isLongName } from '../municipalities/isLongName';
 
 function FreshnessBadge({ municipalityId }: { municipalityId: string }): ReactElement {
   const { t } = useTranslation();
@@ -36,7 +37,11 @@ export function MapHeader({ municipalityId, name, isExercise }: MapHeaderProps):
       <Touchable
         aria-label={t('map.changeMunicipality', { municipality: name })}
         onPress={() => navigation.navigate('MunicipalityPicker')}
-        style={[styles.picker, !isLargeText && styles.besideBadge]}
+        style={[
+          styles.picker,
+          !isLargeText && styles.besideBadge,
+          isLongName(name) && styles.longName,
+        ]}
       >
         <AppText variant={isLargeText ? 'barTitle' : 'label'}>{name}</AppText>
         <Icon name="chevron-down" color="primary" />
@@ -72,5 +77,6 @@ const styles = StyleSheet.create({
   },
   // The name wraps before the badge does, so that the card keeps its height as the badge changes.
   besideBadge: { flexBasis: '42%', flexGrow: 1 },
+  longName: { paddingVertical: spacing.sm, paddingRight: spacing.xs },
   badges: { maxWidth: '100%', paddingVertical: spacing.sm },
 });

@@ -7,6 +7,7 @@ import { useFormatters } from '../../i18n/useFormatters';
 import { useRootNavigation } from '../../navigation/routes';
 import { size, spacing, useTheme } from '../../theme';
 import { AppText, Badge, Icon, IconButton, Touchable } from '../common';
+import { isLongName } from './isLongName';
 
 const SOURCE_BADGES = {
   gps: { tone: 'info', icon: 'crosshairs-gps' },
@@ -32,7 +33,7 @@ export function MunicipalityHeader(): ReactElement {
       >
         {sourceLabel !== null && <Badge label={sourceLabel} {...SOURCE_BADGES[source]} />}
         <View style={styles.name}>
-          <AppText variant={isNarrow ? 'barTitle' : 'title'}>{name}</AppText>
+          <AppText variant={isNarrow || isLongName(name) ? 'barTitle' : 'title'}>{name}</AppText>
           <Icon name="chevron-down" color="primary" />
         </View>
       </Touchable>

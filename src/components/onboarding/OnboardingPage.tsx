@@ -16,35 +16,36 @@ interface OnboardingPageProps {
   buttons: ReactNode;
 }
 
+function Illustration({ emblem }: Pick<OnboardingPageProps, 'emblem'>): ReactElement {
+  const { colors } = useTheme();
+  const side = Math.min(
+    size.illustration,
+    useWindowDimensions().height * MAX_ILLUSTRATION_HEIGHT_RATIO,
+  );
+  return (
+    <View style={[styles.illustration, { minHeight: side }]}>
+      <Svg aria-hidden width={side} height={side} viewBox="0 0 100 100" style={styles.rings}>
+        {RING_RADII.map(ringRadius => (
+          <Circle key={ringRadius} cx="50" cy="50" r={ringRadius} fill={colors.illustrationRing} />
+        ))}
+      </Svg>
+      <View>{emblem}</View>
+    </View>
+  );
+}
+
 export function OnboardingPage({
   emblem,
   title,
   points,
   buttons,
 }: OnboardingPageProps): ReactElement {
-  const { colors, isLargeText } = useTheme();
-  const side = Math.min(
-    size.illustration,
-    useWindowDimensions().height * MAX_ILLUSTRATION_HEIGHT_RATIO,
-  );
+  const { isLargeText, isShort } = useTheme();
   return (
     // Under large text, a sticky footer of two buttons would fill half of the screen.
     <Screen footer={!isLargeText && buttons}>
-      <View style={[styles.illustration, { minHeight: side }]}>
-        <Svg aria-hidden width={side} height={side} viewBox="0 0 100 100" style={styles.rings}>
-          {RING_RADII.map(ringRadius => (
-            <Circle
-              key={ringRadius}
-              cx="50"
-              cy="50"
-              r={ringRadius}
-              fill={colors.illustrationRing}
-            />
-          ))}
-        </Svg>
-        <View>{emblem}</View>
-      </View>
-      <View>
+      {!isShort && <Illustration emblem={emblem} />}
+      <View style={isShort && styles.centeredTexts}>
         <AppText role="heading" variant="display" style={styles.title}>
           {title}
         </AppText>
@@ -60,6 +61,7 @@ export function OnboardingPage({
 const styles = StyleSheet.create({
   illustration: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
   rings: { position: 'absolute' },
+  centeredTexts: { marginVertical: 'auto' },
   title: { marginBottom: spacing.sm },
   point: { paddingVertical: spacing.sm },
 });

@@ -32,9 +32,8 @@ export function PageTitle({ icon, tone, title, subtitle }: PageTitleProps): Reac
 const styles = StyleSheet.create({
   container: {
     flexDirection: 'row',
-    alignItems: 'center',
     gap: spacing.md,
     marginBottom: spacing.xs,
   },
-  texts: { flex: 1 },
+  texts: { flex: 1, alignSelf: 'center' },
 });

@@ -9,9 +9,11 @@ import { FormTitle } from '../../components/forms/FormTitle';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectHasAgentDrafts } from '../../store/agentSelectors';
+import { useTheme } from '../../theme';
 
 export function SignInScreen({ expiredAccount }: { expiredAccount: Account | null }): ReactElement {
   const { t } = useTranslation();
+  const { isShort } = useTheme();
   const { agent } = useRuntime();
   const hasDrafts = useAppSelector(selectHasAgentDrafts);
   const form = useForm<SignInRequest>({
@@ -40,7 +42,7 @@ export function SignInScreen({ expiredAccount }: { expiredAccount: Account | nul
           </>
         }
       >
-        <Logo />
+        {!isShort && <Logo />}
         <FormTitle title={t('agent.title')} hint={t('agent.signIn.hint')} />
         {expiredAccount && (
           <Notice
