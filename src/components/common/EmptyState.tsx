@@ -19,10 +19,10 @@ interface EmptyStateProps {
 
 /** Centres itself in the free space of its parent. */
 export function EmptyState({ icon, tone, title, message, action }: EmptyStateProps): ReactElement {
-  const { isLargeText } = useTheme();
+  const { isLargeText, isShort } = useTheme();
   return (
     <View style={styles.container}>
-      {!isLargeText && <IconTile icon={icon} tone={tone} size="xl" />}
+      {!isLargeText && <IconTile icon={icon} tone={tone} size={isShort ? 'md' : 'xl'} />}
       <AppText role="heading" variant="heading" align="center">
         {title}
       </AppText>
